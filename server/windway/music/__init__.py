@@ -1,0 +1,1 @@
+"""Music vocabulary shared by the catalogue, sync and the coach."""
