@@ -1,0 +1,73 @@
+"""`python -m dev`: prepare the database, then run the API, the worker and an SMTP inbox."""
+
+import logging.config
+import os
+import socket
+from typing import Annotated
+
+import typer
+import uvicorn
+from pydantic import ValidationError
+from redis import RedisError
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError, DBAPIError
+
+from dev.app import create_dev_app, create_dev_services
+from dev.settings import DEFAULT_DATABASE_URL, create_dev_settings
+from dev.storage import prepare_database, prepare_redis
+from windway.command_support import exit_with_error
+from windway.logs import LOG_CONFIG
+from windway.settings import Settings
+
+
+def run_dev_server(
+    port: int = 8000,
+    smtp_port: int = 1025,
+    host: str = "0.0.0.0",
+    reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
+) -> None:
+    """Run the development server on the database of DATABASE_URL."""
+    settings = load_dev_settings()
+    api_socket = open_listener(host, port, "--port")
+    prepare_storage(settings, should_reset=reset)
+
+    logging.config.dictConfig(LOG_CONFIG)
+    app = create_dev_app(settings, create_dev_services(settings))
+    typer.echo(f"Windway API listening on http://{host}:{port}")
+    uvicorn.Server(uvicorn.Config(app, log_config=None, log_level="warning")).run([api_socket])
+
+
+def load_dev_settings() -> Settings:
+    try:
+        return create_dev_settings(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    except ValidationError as error:
+        first_error = error.errors()[0]
+        exit_with_error(f"{str(first_error['loc'][0]).upper()}: {first_error['msg']}")
+    except (ArgumentError, ValueError):
+        exit_with_error(f"DATABASE_URL is not a URL such as {DEFAULT_DATABASE_URL}.")
+
+
+def open_listener(host: str, port: int, option_name: str) -> socket.socket:
+    try:
+        return socket.create_server((host, port))
+    except OSError as error:
+        reason = os.strerror(error.errno) if error.errno else error
+        exit_with_error(f"Cannot listen on {host}:{port} ({reason}); change {option_name}.")
+
+
+def prepare_storage(settings: Settings, *, should_reset: bool) -> None:
+    try:
+        prepare_redis(settings, should_reset=should_reset)
+    except RedisError as error:
+        exit_with_error(f"Cannot use Redis ({error}); start it or set REDIS_URL.")
+    try:
+        prepare_database(settings.database_url, should_reset=should_reset)
+    except DBAPIError as error:
+        address = make_url(settings.database_url).render_as_string(hide_password=True)
+        exit_with_error(
+            f"Cannot use MySQL at {address} {error.orig}; start it or set DATABASE_URL."
+        )
+
+
+if __name__ == "__main__":
+    typer.run(run_dev_server)

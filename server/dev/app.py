@@ -1,0 +1,34 @@
+"""The production app with the stand-ins handed in and the /dev routes mounted."""
+
+from dataclasses import replace
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.billing import router as billing_router
+from windway.app import create_app
+from windway.services import Services, create_services
+from windway.settings import Settings
+
+DEV_ROUTERS = (billing_router,)
+
+
+def create_dev_services(settings: Settings) -> Services:
+    return replace(
+        create_services(settings),
+    )
+
+
+def create_dev_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_app(settings, services)
+    for router in DEV_ROUTERS:
+        app.include_router(router)
+    # The browser preview is served from another port. The app on a phone needs no CORS.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=["*"],
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["*"],
+    )
+    return app

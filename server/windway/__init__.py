@@ -1,0 +1,1 @@
+"""The Windway API server."""

@@ -1,0 +1,1 @@
+"""Accounts, their device sessions and the bearer token."""

@@ -1,0 +1,30 @@
+from sqlmodel import Session, col, delete, select
+
+from windway.accounts.models import Account, DeviceSession
+from windway.accounts.schemas import SignInResult
+from windway.accounts.tokens import start_device_session
+from windway.context import Context
+from windway.errors import InvalidTokenError
+
+
+def create_guest(context: Context) -> SignInResult:
+    with context.database.begin() as session:
+        account = Account(is_guest=True, created_at=context.services.clock.now())
+        session.add(account)
+        session.flush()
+        return start_device_session(context, session, account)
+
+
+def lock_account(session: Session, account_id: str) -> Account:
+    """Serialize the writers of one account. Call it first in a transaction, to avoid deadlocks."""
+    account = session.exec(
+        select(Account).where(Account.id == account_id).with_for_update()
+    ).first()
+    if account is None:
+        raise InvalidTokenError("The account was removed during the request.")
+    return account
+
+
+def end_device_session(context: Context, device_session_id: str) -> None:
+    with context.database.begin() as session:
+        session.exec(delete(DeviceSession).where(col(DeviceSession.id) == device_session_id))

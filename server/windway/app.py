@@ -1,0 +1,68 @@
+"""Assembly of the HTTP API."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+
+from windway.accounts.router import router as accounts_router
+from windway.body_limit import BodyLimitMiddleware
+from windway.context import create_context
+from windway.entitlements.router import router as entitlements_router
+from windway.error_handlers import add_error_handlers
+from windway.errors import ErrorBody
+from windway.health.router import router as health_router
+from windway.services import Services, create_services
+from windway.settings import Settings
+
+GZIP_LEVEL = 4
+
+ROUTERS = (
+    health_router,
+    accounts_router,
+    entitlements_router,
+)
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    app.state.context = create_context(settings, services)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    """The factory that uvicorn calls in each worker process."""
+    settings = Settings()
+    return create_app(settings, create_services(settings))
+
+
+def create_api() -> FastAPI:
+    """Build the routes without a context, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Windway API",
+        version=version("windway"),
+        lifespan=manage_connections,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        separate_input_output_schemas=False,
+        responses={
+            "4XX": {"model": ErrorBody, "description": "The request is refused."},
+            "5XX": {"model": ErrorBody, "description": "The server cannot answer."},
+        },
+        docs=None,
+    )
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    # The middleware skips video and images, which leaves JSON.
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.context.close()

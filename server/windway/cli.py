@@ -1,0 +1,62 @@
+"""The `windway` command."""
+
+import json
+from pathlib import Path
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from windway.app import create_api
+from windway.command_support import exit_with_error, load_settings, open_context
+from windway.entitlements.commands import grant_premium, revoke_premium
+from windway.logs import LOG_CONFIG
+from windway.migrations import upgrade_database
+
+app = typer.Typer(
+    help="Run and administer the Windway server. Settings come from environment variables.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+app.command("grant")(grant_premium)
+app.command("revoke")(revoke_premium)
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Bring the database of DATABASE_URL up to the current schema."""
+    with open_context() as context:
+        upgrade_database(context.settings.database_url)
+    typer.echo("The database schema is up to date.")
+
+
+@app.command("serve")
+def serve_api(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Number of processes.")] = 1,
+) -> None:
+    """Serve the HTTP API."""
+    load_settings()
+    uvicorn.run(
+        "windway.app:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=LOG_CONFIG,
+    )
+
+
+@app.command("openapi")
+def write_openapi(
+    path: Annotated[Path, typer.Argument()] = Path("openapi.json"),
+    check: Annotated[bool, typer.Option("--check", help="Fail if the file is stale.")] = False,
+) -> None:
+    """Write the OpenAPI document of the production routes."""
+    document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False) + "\n"
+    if not check:
+        path.write_text(document, encoding="utf-8")
+    elif not path.exists() or path.read_text(encoding="utf-8") != document:
+        exit_with_error(f"{path} is stale; run `windway openapi`.")

@@ -1,0 +1,57 @@
+"""The settings, services and connections of one process."""
+
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from redis import Redis
+from sqlalchemy import Engine
+
+from windway.database import Database, create_database_engine, create_session_factory
+from windway.rate_limits import RateLimiter
+from windway.services import Services
+from windway.settings import Settings
+
+REDIS_TIMEOUT_SEC = 2
+
+
+@dataclass(frozen=True, kw_only=True)
+class Context:
+    settings: Settings
+    services: Services
+    engine: Engine
+    database: Database
+    redis: Redis
+    rate_limiter: RateLimiter
+
+    def close(self) -> None:
+        self.engine.dispose()
+        self.redis.close()
+
+
+def create_context(settings: Settings, services: Services) -> Context:
+    """Connections open on first use, so a process can start while MySQL or Redis is down."""
+    engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    redis = Redis.from_url(
+        settings.redis_url,
+        socket_connect_timeout=REDIS_TIMEOUT_SEC,
+        socket_timeout=REDIS_TIMEOUT_SEC,
+    )
+    return Context(
+        settings=settings,
+        services=services,
+        engine=engine,
+        database=create_session_factory(engine),
+        redis=redis,
+        rate_limiter=RateLimiter(redis, settings.redis_prefix),
+    )
+
+
+# Asynchronous, because FastAPI would run a synchronous dependency in the thread pool.
+async def get_context(connection: HTTPConnection) -> Context:
+    context: Context = connection.app.state.context
+    return context
+
+
+ContextDep = Annotated[Context, Depends(get_context)]

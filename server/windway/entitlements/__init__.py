@@ -1,0 +1,1 @@
+"""The premium entitlement of an account."""

@@ -1,0 +1,1 @@
+"""Events that tell connected devices to pull or to recheck the entitlement."""
