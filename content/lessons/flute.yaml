@@ -351,13 +351,6 @@ lessons:
       - "Loop C, D, E, F♯, G slowly until it is even."
       - "Play the first eight bars with a gentle weight on each first beat."
       - "Perform the first sixteen bars without stopping for slips."
-    exercise:
-      kind: scale
-      key: "G"
-      mode: major
-      octaves: 1
-      tempo: 66
-      noteValue: eighth
   - id: flute-harmonics-from-low-c
     instrument: flute
     title: "Harmonics from low C"
@@ -409,13 +402,6 @@ lessons:
       - "Slur A, G♯, F♯, G♯, A with your left little finger hovering over its key."
       - "Speak the rhythm while swaying two beats to the bar."
       - "Play the tune with a breath every four bars."
-    exercise:
-      kind: scale
-      key: "A"
-      mode: harmonicMinor
-      octaves: 1
-      tempo: 72
-      noteValue: quarter
   - id: flute-taming-the-open-c-sharp
     instrument: flute
     title: "Taming the open C♯"
@@ -424,7 +410,7 @@ lessons:
     order: 4
     videoPath: flute/taming-the-open-c-sharp.mp4
     thumbPath: flute/taming-the-open-c-sharp.jpg
-    description: "Middle C♯ has only the right little finger down, and on most flutes it is sharp and pale. Aim the air lower and make more room inside your mouth. Adjust as you arrive, because moving the headjoint for this note would spoil the others."
+    description: "Third-space C♯ has only the right little finger down, and on most flutes it is sharp and pale. Aim the air lower and make more room inside your mouth. Adjust as you arrive, because moving the headjoint for this note would spoil the others."
     practiceSteps:
       - "Finger low C♯ on the footjoint and overblow the octave as a guide."
       - "Change to open C♯ and match the pitch and colour."
@@ -525,13 +511,6 @@ lessons:
       - "Slur the first eight bars at half speed."
       - "Add the printed articulation, double tonguing the quickest notes."
       - "Raise the metronome by four after every three clean attempts."
-    exercise:
-      kind: scale
-      key: "F"
-      mode: major
-      octaves: 2
-      tempo: 80
-      noteValue: eighth
   - id: flute-beginning-vibrato
     instrument: flute
     title: "Beginning vibrato"
@@ -583,13 +562,6 @@ lessons:
       - "Play the first eight bars with no vibrato, shaping them with air alone."
       - "Circle the leaning notes and soften the note after each."
       - "Add vibrato that carries on across the slurs."
-    exercise:
-      kind: scale
-      key: "F"
-      mode: major
-      octaves: 2
-      tempo: 60
-      noteValue: quarter
   - id: flute-tapering-a-note-in-tune
     instrument: flute
     title: "Tapering a note in tune"
@@ -616,7 +588,7 @@ lessons:
     order: 14
     videoPath: flute/trills-and-the-two-trill-keys.mp4
     thumbPath: flute/trills-and-the-two-trill-keys.jpg
-    description: "The two small keys between your right-hand fingers make trills possible across the register change. To trill from middle C to D, hold C and tap the first trill key with your right middle finger. An even trill at a moderate speed sounds more brilliant than a fast, lumpy one."
+    description: "The two small keys between your right-hand fingers make trills possible across the register change. To trill from third-space C to D, hold C and tap the first trill key with your right middle finger. An even trill at a moderate speed sounds more brilliant than a fast, lumpy one."
     practiceSteps:
       - "Trill G to A in measured groups of four notes to a beat."
       - "Do the same from C to D with the trill key."
@@ -740,18 +712,11 @@ lessons:
     order: 21
     videoPath: flute/siciliano-from-bachs-e-flat-sonata.mp4
     thumbPath: flute/siciliano-from-bachs-e-flat-sonata.jpg
-    description: "This G minor movement, from a sonata traditionally credited to J. S. Bach, sings over a rippling keyboard part. Its dotted figure should sway without snapping. Thinking of the keyboard's steady sixteenth notes keeps your long notes their true length."
+    description: "This G minor movement, from a sonata traditionally credited to Bach, sings over a rippling keyboard part. Its dotted figure should sway without snapping. Thinking of the keyboard's steady sixteenth notes keeps your long notes their true length."
     practiceSteps:
       - "Tap sixteenth notes while you sing the first phrase."
       - "Play it slowly, easing off at the end of each slur."
       - "Practise the widest intervals alone, then put them back into the line."
-    exercise:
-      kind: scale
-      key: "G"
-      mode: harmonicMinor
-      octaves: 2
-      tempo: 66
-      noteValue: eighth
   - id: flute-tone-colours-from-hollow-to-bright
     instrument: flute
     title: "Tone colours from hollow to bright"
@@ -796,13 +761,6 @@ lessons:
       - "Slur the opening figure to secure the fingers."
       - "Double tongue it slowly, keeping weight off the upbeat."
       - "Play the first section with its repeat, using the same breaths both times."
-    exercise:
-      kind: scale
-      key: "B"
-      mode: harmonicMinor
-      octaves: 1
-      tempo: 112
-      noteValue: eighth
   - id: flute-whistle-tones-for-a-steady-aim
     instrument: flute
     title: "Whistle tones for a steady aim"
@@ -847,13 +805,6 @@ lessons:
       - "Sing the opening phrase to find its most important note."
       - "Play it without ornaments, then restore them over the same pulse."
       - "Practise each cadence trill with its ending as one gesture."
-    exercise:
-      kind: scale
-      key: "C"
-      mode: major
-      octaves: 2
-      tempo: 66
-      noteValue: eighth
   - id: flute-pianissimo-in-the-third-octave
     instrument: flute
     title: "Pianissimo in the third octave"
@@ -903,13 +854,6 @@ lessons:
       - "Clap the theme's changes between twos and threes against a beat."
       - "Play the opening with a full tone on every C♯."
       - "Label the pattern in one fast passage and practise it a beat at a time."
-    exercise:
-      kind: scale
-      key: "D"
-      mode: major
-      octaves: 2
-      tempo: 104
-      noteValue: eighth
   - id: flute-vibrato-that-follows-the-phrase
     instrument: flute
     title: "Vibrato that follows the phrase"
@@ -1010,13 +954,6 @@ lessons:
       - "Play only the bass notes of the first eight bars."
       - "Restore the other notes, giving the bass a little extra length."
       - "Mark your breaths and rehearse each one in tempo."
-    exercise:
-      kind: scale
-      key: "A"
-      mode: harmonicMinor
-      octaves: 2
-      tempo: 92
-      noteValue: eighth
   - id: flute-singing-while-you-play
     instrument: flute
     title: "Singing while you play"
@@ -1061,13 +998,6 @@ lessons:
       - "Play the opening while subdividing in sixteenth notes."
       - "Choose slurs for the runs and pencil them in consistently."
       - "Record the first solo and check that it ends at the tempo it began."
-    exercise:
-      kind: scale
-      key: "G"
-      mode: major
-      octaves: 2
-      tempo: 120
-      noteValue: eighth
   - id: flute-stretching-one-breath-further
     instrument: flute
     title: "Stretching one breath further"
@@ -1114,7 +1044,7 @@ lessons:
     order: 21
     videoPath: flute/debussys-afternoon-of-a-faun.mp4
     thumbPath: flute/debussys-afternoon-of-a-faun.jpg
-    description: "The Prélude opens with the flute alone, sliding from middle C♯ down to G and back. That pale, sharp-leaning C♯ sets both the colour and the pitch for the orchestra. Many players take the four bars in one breath, but a discreet extra breath is better than a starved ending."
+    description: "The Prélude opens with the flute alone, sliding from third-space C♯ down to G and back. That pale, sharp-leaning C♯ sets both the colour and the pitch for the orchestra. Many players take the four bars in one breath, but a discreet extra breath is better than a starved ending."
     practiceSteps:
       - "Start the C♯ softly five times, in tune from its first instant."
       - "Slur the chromatic descent and return while counting eighth notes."

@@ -173,7 +173,7 @@ lessons:
     order: 11
     videoPath: oboe/rolling-to-the-half-hole.mp4
     thumbPath: oboe/rolling-to-the-half-hole.jpg
-    description: "Middle D is low D with the little hole under your left index finger uncovered. Roll or slide the finger towards its neighbour while it still holds the key down. Middle C♯ and E♭ use the half-hole too, each with a right little-finger key added."
+    description: "Middle D is low D with the little hole under your left index finger uncovered. Roll or slide the finger towards its neighbour while it still holds the key down. Third-space C♯ and E♭ use the half-hole too, each with a right little-finger key added."
     practiceSteps:
       - "Rock your index finger open and shut without lifting it."
       - "Play low D, middle D, C♯ and D, then practise crossing from B to C♯."
@@ -246,18 +246,11 @@ lessons:
     order: 15
     videoPath: oboe/frere-jacques-in-f.mp4
     thumbPath: oboe/frere-jacques-in-f.jpg
-    description: "In F major this round starts F, G, A, F, where plain F works well. Its quick bar goes C, D, C, B♭, A, F and dips in and out of the half-hole. For the closing bells, go up from F to middle C and back."
+    description: "In F major this round starts F, G, A, F, where plain F works well. Its quick bar goes C, D, C, B♭, A, F and dips in and out of the half-hole. For the closing bells, go up from F to third-space C and back."
     practiceSteps:
       - "Play the first four bars, checking the B♭."
       - "Loop C, D, C, B♭ in slow eighth notes."
       - "Play it as a round with a friend or with a recording of yourself."
-    exercise:
-      kind: scale
-      key: "F"
-      mode: major
-      octaves: 1
-      tempo: 72
-      noteValue: quarter
   - id: oboe-is-it-you-or-the-reed
     instrument: oboe
     title: "Is it you or the reed?"
@@ -360,13 +353,6 @@ lessons:
       - "Start the low D upbeat five times with a loose jaw."
       - "Mark slurs and breaths, including where to breathe out."
       - "Play the song through, then repeat it quietly."
-    exercise:
-      kind: scale
-      key: "G"
-      mode: major
-      octaves: 1
-      tempo: 66
-      noteValue: eighth
   - id: oboe-what-the-crow-tells-you
     instrument: oboe
     title: "What the crow tells you"
@@ -418,13 +404,6 @@ lessons:
       - "Slur B, C♯, D, E, F♯ with no bump at the half-hole."
       - "Hold the opening note softly, checking that it is not sharp."
       - "Play the first phrase as a single arch."
-    exercise:
-      kind: scale
-      key: "B"
-      mode: naturalMinor
-      octaves: 1
-      tempo: 72
-      noteValue: quarter
   - id: oboe-opening-up-the-lowest-notes
     instrument: oboe
     title: "Opening up the lowest notes"
@@ -476,13 +455,6 @@ lessons:
       - "Slur the first four bars in threes with even fingers."
       - "Mark an out-breath, then an in-breath a bar or two later."
       - "Play eight bars with that plan and a steady pulse."
-    exercise:
-      kind: scale
-      key: "G"
-      mode: major
-      octaves: 1
-      tempo: 80
-      noteValue: eighth
   - id: oboe-keeping-e-f-and-g-from-going-sharp
     instrument: oboe
     title: "Keeping E, F and G from going sharp"
@@ -559,14 +531,14 @@ lessons:
       note: "A4"
       durationSec: 10
       dynamic: mf
-  - id: oboe-little-fingers-in-the-chromatic-scale
+  - id: oboe-chromatic-scale-and-octave-keys
     instrument: oboe
-    title: "Little fingers in the chromatic scale"
+    title: "Chromatic scale and octave keys"
     level: intermediate
     category: technique
     order: 11
-    videoPath: oboe/little-fingers-in-the-chromatic-scale.mp4
-    thumbPath: oboe/little-fingers-in-the-chromatic-scale.jpg
+    videoPath: oboe/chromatic-scale-and-octave-keys.mp4
+    thumbPath: oboe/chromatic-scale-and-octave-keys.jpg
     description: "Two chromatic octaves use every register device on the oboe. The half-hole covers C♯ to E♭, the thumb key E to G♯, and the side key A to C. At the bottom, the right little finger has to slide from C to C♯, which works only with light pressure."
     practiceSteps:
       - "Slide between low C and C♯ without pulling your ring finger off its hole."
@@ -592,13 +564,6 @@ lessons:
       - "Count the introduction in eighth notes and enter without a bump."
       - "Mark each step of the first sequence louder or softer than the last."
       - "Play the opening solo with your out-breaths and in-breaths written in."
-    exercise:
-      kind: scale
-      key: "D"
-      mode: harmonicMinor
-      octaves: 1
-      tempo: 60
-      noteValue: quarter
   - id: oboe-first-vibrato-pulses
     instrument: oboe
     title: "First vibrato pulses"
@@ -701,13 +666,6 @@ lessons:
       - "Step through eight bars of the first minuet while singing it."
       - "Play it with tapered quarter notes and smoother eighth notes."
       - "Take both repeats, breathing out at one cadence and in at the next."
-    exercise:
-      kind: scale
-      key: "C"
-      mode: major
-      octaves: 2
-      tempo: 72
-      noteValue: eighth
   - id: oboe-building-lip-endurance
     instrument: oboe
     title: "Building lip endurance"
@@ -734,7 +692,7 @@ lessons:
     order: 20
     videoPath: oboe/tidy-trills-and-turns.mp4
     thumbPath: oboe/tidy-trills-and-turns.jpg
-    description: "A trill should need only one or two quick fingers. Where the normal fingerings cross the half-hole, as from middle C to D, the oboe has trill keys to help. A turn uses normal fingerings to visit the note above, the main note, the note below and the main note again."
+    description: "A trill should need only one or two quick fingers. Where the normal fingerings cross the half-hole, as from third-space C to D, the oboe has trill keys to help. A turn uses normal fingerings to visit the note above, the main note, the note below and the main note again."
     practiceSteps:
       - "Trill A to B in strict sixteenth notes with a loose hand."
       - "Find the C to D trill on your oboe's chart and match that evenness."
@@ -861,13 +819,6 @@ lessons:
       - "Play the slow solo with a singer's breaths."
       - "Slur the fast solo against a metronome, then tongue it at the same speed."
       - "Join the two in one run-through to practise the change of character."
-    exercise:
-      kind: scale
-      key: "C"
-      mode: major
-      octaves: 2
-      tempo: 138
-      noteValue: eighth
   - id: oboe-shading-the-pitch-with-vowels
     instrument: oboe
     title: "Shading the pitch with vowels"
@@ -878,7 +829,7 @@ lessons:
     thumbPath: oboe/shading-the-pitch-with-vowels.jpg
     description: 'Small changes inside the mouth move the pitch while leaving the tone intact. An "ee" shape raises a note and an "aw" lowers it, helped by taking slightly more or less reed. This is how you lower a major third by about 14 cents to settle a woodwind chord.'
     practiceSteps:
-      - "Bend middle C♯ slightly each way without changing volume."
+      - "Bend third-space C♯ slightly each way without changing volume."
       - "Against a sounding A, lower the C♯ until the beating stops."
       - "Return to the tuner's centre and hold it there."
     exercise:
@@ -973,13 +924,6 @@ lessons:
       - "Clap the theme while counting the smallest subdivision."
       - "Play it softly with a straight tone and precise note lengths."
       - "Add the printed dynamics, checking the pitch at each swell."
-    exercise:
-      kind: scale
-      key: "C"
-      mode: harmonicMinor
-      octaves: 2
-      tempo: 60
-      noteValue: quarter
   - id: oboe-vibrato-for-different-styles
     instrument: oboe
     title: "Vibrato for different styles"
@@ -1084,13 +1028,6 @@ lessons:
       - "Loop the first six notes slowly until every change is clean."
       - "Practise the opening bars with a pause on a different note of each group."
       - "Build the tempo in small steps without getting louder."
-    exercise:
-      kind: scale
-      key: "E"
-      mode: naturalMinor
-      octaves: 2
-      tempo: 120
-      noteValue: eighth
   - id: oboe-keeping-a-set-of-concert-reeds
     instrument: oboe
     title: "Keeping a set of concert reeds"
@@ -1135,10 +1072,3 @@ lessons:
       - "Play the opening call strictly once to learn its proportions."
       - "Repeat it freely, easing into and out of each flourish."
       - "Practise the move into the Allegretto, hearing its tempo before you begin."
-    exercise:
-      kind: scale
-      key: "D"
-      mode: major
-      octaves: 2
-      tempo: 104
-      noteValue: eighth
