@@ -629,18 +629,18 @@ lessons:
       - 'Sing "doo-dah-doo-dah" while clicking on beats two and four.'
       - "Play F major in swing, slurring from each offbeat to the following beat."
       - "Invent a two-bar phrase from the scale and repeat it exactly."
-  - id: trumpet-handys-st-louis-blues
+  - id: trumpet-frankie-and-johnny-as-a-blues
     instrument: trumpet
-    title: "Handy's St Louis Blues"
+    title: "Frankie and Johnny as a blues"
     level: intermediate
     category: repertoire
     order: 18
-    videoPath: trumpet/handys-st-louis-blues.mp4
-    thumbPath: trumpet/handys-st-louis-blues.jpg
-    description: "W. C. Handy published St Louis Blues in 1914, setting twelve-bar blues verses around a section in habanera rhythm. The melody leans on a blue note, the lowered third of the key. Treat each line as a sung sentence and leave its gap for an answer."
+    videoPath: trumpet/frankie-and-johnny-as-a-blues.mp4
+    thumbPath: trumpet/frankie-and-johnny-as-a-blues.jpg
+    description: "This traditional American ballad runs to twelve bars, the usual length of a blues. Jazz players colour it with a blue note, the lowered third of the key, which in C major is E♭. Treat each line as a sung sentence and leave its gap for an answer."
     practiceSteps:
-      - "Play G, B♭, B, D, bending slightly into the B♭ with your lips."
-      - "Learn the first twelve bars, counting the rests as carefully as the notes."
+      - "Play C, E♭, E, G, leaning on the E♭ before it slips up to E."
+      - "Learn the twelve bars in swing rhythm, counting the long notes carefully."
       - "Fill each gap with a short answer of your own, with a cup mute if you have one."
   - id: trumpet-shaping-a-crescendo-in-tune
     instrument: trumpet
