@@ -788,7 +788,7 @@ lessons:
     order: 6
     videoPath: horn/richard-strausss-first-concerto.mp4
     thumbPath: horn/richard-strausss-first-concerto.jpg
-    description: "The concerto opens with an unaccompanied fanfare and soon turns to a long lyrical theme. Written for horn in E♭ in many editions, it lies in B♭ major on the F horn. The fanfare must keep its brilliance all the way down to the lowest note."
+    description: "The solo part opens with an unaccompanied fanfare and soon turns to a long lyrical theme. The concerto is in E♭ major, which is B♭ major on the F horn. The fanfare must keep its brilliance all the way down to the lowest note."
     practiceSteps:
       - "Play B♭ major over two octaves with an equally full tone throughout."
       - "Practise the fanfare’s first note ten times from silence."
@@ -850,10 +850,10 @@ lessons:
     practiceSteps:
       - "Play the solo in strict time with an eighth-note click."
       - "Add the marked tempo changes and plan a breath before each rise."
-      - "Practise a soft C♯ until you can begin it calmly and keep it in tune."
+      - "Practise the soft opening A until you can begin it calmly and keep it in tune."
     exercise:
       kind: longTone
-      note: "C#5"
+      note: "A4"
       durationSec: 14
       dynamic: p
   - id: horn-pianissimo-at-the-top-of-the-staff
