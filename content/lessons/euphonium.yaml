@@ -283,7 +283,7 @@ lessons:
     description: "Haydn’s tune tiptoes up a chord in pairs of short notes, then startles everyone with one loud one. Begin on low B♭ (treble C). The surprise only works if you stay really quiet beforehand."
     practiceSteps:
       - "Play the first, third and fifth notes of your scale twice each, softly and staccato."
-      - "Learn eight bars, using valve 2 for low A (treble B) and for E natural (treble F♯) near the end."
+      - "Learn the first four bars, which fall to low A (treble B) on valve 2 and low F (treble G) on 1 and 3."
       - "Repeat them even more softly, adding one loud but round note to finish."
   - id: euphonium-below-the-first-scale
     instrument: euphonium
