@@ -1,4 +1,4 @@
-import { Note, Scale } from "tonal";
+import { Key, Note, Scale } from "tonal";
 
 import { getMidi, SEMITONES_PER_OCTAVE, wrapChroma } from "./notes";
 
@@ -33,6 +33,13 @@ export function getScaleKey(semitonesFromC: number, mode: ScaleMode): string {
 export function getKeySignature(key: string, mode: ScaleMode): string {
   if (mode === "chromatic") return "C";
   return isMinor(mode) ? `${key}m` : key;
+}
+
+/** The number of sharps in a key signature, or minus the number of flats. */
+export function countKeyAccidentals(keySignature: string): number {
+  return keySignature.endsWith("m")
+    ? Key.minorKey(keySignature.slice(0, -1)).alteration
+    : Key.majorKey(keySignature).alteration;
 }
 
 /** The written notes, up and down, with the top note once. */
