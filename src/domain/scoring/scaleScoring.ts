@@ -1,0 +1,107 @@
+import { getBeatSec, STREAM_START_SEC } from "./notes/alignment";
+import { alignAtBestInterval, transposePlan } from "./notes/interval";
+import { findNoteSpans, type NoteSpan } from "./notes/noteSpans";
+import { findPlayedNotes } from "./notes/playedNotes";
+import type { Segment, VoicedFrame } from "./notes/segmenter";
+import { CENTS_PER_SEMITONE, SEMITONES_PER_OCTAVE } from "./pitch";
+import { FRAME_SEC } from "./pitchTracker";
+import {
+  combineScores,
+  createNoteResult,
+  estimateLatencySec,
+  scoreNotePitch,
+  scoreNoteRhythm,
+  WRONG_PITCH_CENTS,
+} from "./scores";
+import type { Envelope } from "./signal/envelope";
+import { getMean, getStandardDeviation } from "./statistics";
+import { SCALE_WEIGHTS, scoreSteadiness } from "./tone";
+import type { AnalysisPlan, AnalysisResult } from "./types";
+
+const MAXIMUM_UNDETECTED_SHARE = 0.4;
+const PITCH_SPAN = { startShare: 0.3, endShare: 0.8 };
+const TONE_SPAN = { startShare: 0.2, endShare: 0.9 };
+/** A wrong note must be longer and steadier than a syllable of speech to be named as one. */
+const WRONG_NOTE_LENGTH_SHARE = 0.35;
+const WRONG_NOTE_MAXIMUM_LENGTH_SEC = 0.2;
+const WRONG_NOTE_MAXIMUM_DEVIATION_CENTS = 18;
+/** With less of a note in the recording than this, its pitch cannot be found. */
+const MINIMUM_RECORDED_SEC = 0.12;
+
+function selectFrames(span: NoteSpan, { startShare, endShare }: typeof PITCH_SPAN): VoicedFrame[] {
+  const durationSec = span.endSec - span.onsetSec;
+  const startSec = span.onsetSec + startShare * durationSec;
+  const endSec = span.onsetSec + endShare * durationSec;
+  const frames = span.frames.filter(({ timeSec }) => timeSec >= startSec && timeSec <= endSec);
+  return frames.length > 0 ? frames : span.frames;
+}
+
+function getCents(span: NoteSpan, expectedMidi: number): number[] {
+  return selectFrames(span, PITCH_SPAN).map(
+    ({ midi }) => CENTS_PER_SEMITONE * (midi - expectedMidi),
+  );
+}
+
+function hasClearPitch(span: NoteSpan, expectedMidi: number, noteDurationSec: number): boolean {
+  const cents = getCents(span, expectedMidi);
+  if (Math.abs(getMean(cents)) <= WRONG_PITCH_CENTS) return true;
+  const minimumSec = Math.min(
+    WRONG_NOTE_MAXIMUM_LENGTH_SEC,
+    WRONG_NOTE_LENGTH_SHARE * noteDurationSec,
+  );
+  return (
+    span.frames.length * FRAME_SEC >= minimumSec &&
+    getStandardDeviation(cents) <= WRONG_NOTE_MAXIMUM_DEVIATION_CENTS
+  );
+}
+
+export function scoreScale(
+  segments: Segment[],
+  envelope: Envelope,
+  plan: AnalysisPlan,
+): AnalysisResult {
+  const notes = findPlayedNotes(segments, envelope);
+  const alignment = alignAtBestInterval(notes, plan);
+  const { intervalSemitones } = alignment;
+  const playedPlan = transposePlan(plan, intervalSemitones);
+  const scoredPlan = Math.abs(intervalSemitones) === SEMITONES_PER_OCTAVE ? playedPlan : plan;
+  const spans = findNoteSpans(notes, alignment, playedPlan, envelope).map((span, index) =>
+    span && hasClearPitch(span, playedPlan.expectedMidi[index], plan.noteDurationSec) ? span : null,
+  );
+
+  const offsetsSec = spans.map((span, index) =>
+    span && span.onsetSec > STREAM_START_SEC ? span.onsetSec - getBeatSec(plan, index) : null,
+  );
+  const latencySec = estimateLatencySec(offsetsSec.filter((offsetSec) => offsetSec !== null));
+  const noteResults = scoredPlan.expectedMidi.map((midi, index) => {
+    const span = spans[index];
+    return createNoteResult(
+      midi,
+      span && {
+        cents: getMean(getCents(span, midi)),
+        onsetErrorSec: (offsetsSec[index] ?? latencySec) - latencySec,
+        stability: scoreSteadiness(selectFrames(span, TONE_SPAN), envelope, SCALE_WEIGHTS),
+      },
+    );
+  });
+
+  // A note that was over before the stream started is not the player's fault.
+  const recordedResults = noteResults.filter(
+    (_, index) => spans[index] || getBeatSec(plan, index + 1) + latencySec > MINIMUM_RECORDED_SEC,
+  );
+  const stabilities = recordedResults.flatMap((result) => result.stability ?? []);
+  const undetectedShare = (recordedResults.length - stabilities.length) / recordedResults.length;
+  if (!(undetectedShare <= MAXIMUM_UNDETECTED_SHARE)) return { status: "rejected" };
+  return {
+    status: "scored",
+    ...combineScores({
+      pitch: getMean(recordedResults.map(scoreNotePitch)),
+      rhythm: getMean(recordedResults.map(scoreNoteRhythm)),
+      tone: getMean(stabilities),
+    }),
+    noteResults,
+    pitchTrace: null,
+    intervalSemitones,
+    isClipped: envelope.isClipped(),
+  };
+}
