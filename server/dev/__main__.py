@@ -13,8 +13,10 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from dev.app import create_dev_app, create_dev_services
+from dev.seeding import seed_catalogue
 from dev.settings import DEFAULT_DATABASE_URL, create_dev_settings
 from dev.storage import prepare_database, prepare_redis
+from windway.catalogue.manifest.problems import ManifestError
 from windway.command_support import exit_with_error
 from windway.logs import LOG_CONFIG
 from windway.settings import Settings
@@ -33,6 +35,10 @@ def run_dev_server(
 
     logging.config.dictConfig(LOG_CONFIG)
     app = create_dev_app(settings, create_dev_services(settings))
+    try:
+        seed_catalogue(app.state.context)
+    except ManifestError as error:
+        exit_with_error(f"The lesson manifests are invalid:\n{error}")
     typer.echo(f"Windway API listening on http://{host}:{port}")
     uvicorn.Server(uvicorn.Config(app, log_config=None, log_level="warning")).run([api_socket])
 

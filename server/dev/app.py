@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.billing import router as billing_router
+from dev.sample_media.storage import SampleMediaStorage
 from windway.app import create_app
 from windway.services import Services, create_services
 from windway.settings import Settings
@@ -16,6 +17,7 @@ DEV_ROUTERS = (billing_router,)
 def create_dev_services(settings: Settings) -> Services:
     return replace(
         create_services(settings),
+        media_storage=SampleMediaStorage(settings.media_directory),
     )
 
 

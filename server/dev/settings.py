@@ -21,6 +21,8 @@ def create_dev_settings(database_url: str, **overrides: Any) -> Settings:
     values: dict[str, Any] = {
         "secret_key": "development-secret-key-that-protects-nothing",
         "content_directory": CONTENT_DIRECTORY,
+        "media_directory": SERVER_DIRECTORY / "var" / "media",
+        "editor_key": "development-editor-key-that-protects-nothing",
         "database_url": database_url,
         "redis_url": os.environ.get("REDIS_URL") or DEFAULT_REDIS_URL,
         # One prefix per database lets development, e2e and pytest share a Redis server.

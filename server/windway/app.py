@@ -10,6 +10,9 @@ from pydantic.alias_generators import to_camel
 
 from windway.accounts.router import router as accounts_router
 from windway.body_limit import BodyLimitMiddleware
+from windway.catalogue.media.router import router as media_router
+from windway.catalogue.publishing.router import router as publishing_router
+from windway.catalogue.router import router as catalogue_router
 from windway.context import create_context
 from windway.entitlements.router import router as entitlements_router
 from windway.error_handlers import add_error_handlers
@@ -22,6 +25,9 @@ GZIP_LEVEL = 4
 
 ROUTERS = (
     health_router,
+    catalogue_router,
+    media_router,
+    publishing_router,
     accounts_router,
     entitlements_router,
 )

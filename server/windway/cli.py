@@ -8,6 +8,7 @@ import typer
 import uvicorn
 
 from windway.app import create_api
+from windway.catalogue.commands import publish_manifests
 from windway.command_support import exit_with_error, load_settings, open_context
 from windway.entitlements.commands import grant_premium, revoke_premium
 from windway.logs import LOG_CONFIG
@@ -19,6 +20,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.command("publish")(publish_manifests)
 app.command("grant")(grant_premium)
 app.command("revoke")(revoke_premium)
 

@@ -8,6 +8,7 @@ from fastapi.requests import HTTPConnection
 from redis import Redis
 from sqlalchemy import Engine
 
+from windway.catalogue.cache import CatalogueCache
 from windway.database import Database, create_database_engine, create_session_factory
 from windway.rate_limits import RateLimiter
 from windway.services import Services
@@ -24,6 +25,7 @@ class Context:
     database: Database
     redis: Redis
     rate_limiter: RateLimiter
+    catalogue_cache: CatalogueCache
 
     def close(self) -> None:
         self.engine.dispose()
@@ -38,13 +40,15 @@ def create_context(settings: Settings, services: Services) -> Context:
         socket_connect_timeout=REDIS_TIMEOUT_SEC,
         socket_timeout=REDIS_TIMEOUT_SEC,
     )
+    database = create_session_factory(engine)
     return Context(
         settings=settings,
         services=services,
         engine=engine,
-        database=create_session_factory(engine),
+        database=database,
         redis=redis,
         rate_limiter=RateLimiter(redis, settings.redis_prefix),
+        catalogue_cache=CatalogueCache(database, services.clock),
     )
 
 

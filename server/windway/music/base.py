@@ -1,14 +1,9 @@
-from pydantic import BaseModel, ConfigDict
-from pydantic.alias_generators import to_camel
+from pydantic import ConfigDict
+
+from windway.schemas import ApiModel
 
 
-class MusicModel(BaseModel):
-    """Immutable value with camelCase JSON keys. Unknown keys are an error."""
+class MusicModel(ApiModel):
+    """An immutable value. Unknown keys are an error."""
 
-    model_config = ConfigDict(
-        alias_generator=to_camel,
-        populate_by_name=True,
-        serialize_by_alias=True,
-        frozen=True,
-        extra="forbid",
-    )
+    model_config = ConfigDict(frozen=True, extra="forbid")

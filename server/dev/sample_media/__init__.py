@@ -1,0 +1,1 @@
+"""Stand-in for lesson footage: a thumbnail and a short video rendered for each lesson."""

@@ -1,0 +1,1 @@
+"""The lesson catalogue: publishing, listing and video delivery."""

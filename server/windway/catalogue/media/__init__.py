@@ -1,0 +1,1 @@
+"""Lesson videos and thumbnails: validation, storage and delivery."""

@@ -1,0 +1,1 @@
+"""The client side of publishing: the `windway publish` command."""

@@ -1,0 +1,1 @@
+"""The server side of publishing: uploads and the catalogue switch."""

@@ -1,0 +1,48 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Header, Request, Response
+
+from windway.accounts.dependencies import BearerCredentials, find_caller
+from windway.catalogue.media.signing import create_stream
+from windway.catalogue.responses import create_catalogue_response
+from windway.catalogue.schemas import Catalogue, LessonStream
+from windway.context import ContextDep, get_context
+from windway.errors import NotFoundError, PremiumRequiredError
+from windway.music.types import Instrument
+
+router = APIRouter(tags=["catalogue"])
+
+
+@router.get(
+    "/catalogue",
+    response_model=Catalogue,
+    responses={304: {"description": "If-None-Match has the current ETag."}},
+)
+async def get_catalogue(
+    request: Request,
+    instrument: Instrument | None = None,
+    if_none_match: Annotated[str, Header()] = "",
+) -> Response:
+    """List the lessons of `instrument`, or of every instrument. It needs no token."""
+    context = await get_context(request)
+    snapshot = await context.catalogue_cache.get_snapshot()
+    return create_catalogue_response(
+        snapshot.catalogues[instrument], if_none_match, request.headers.get("accept-encoding", "")
+    )
+
+
+@router.get("/lessons/{lesson_id}/stream")
+async def get_lesson_stream(
+    lesson_id: str, context: ContextDep, credentials: BearerCredentials, response: Response
+) -> LessonStream:
+    """Sign a video URL. A free lesson needs no token; any other needs a premium account."""
+    snapshot = await context.catalogue_cache.get_snapshot()
+    video = snapshot.videos_by_lesson_id.get(lesson_id)
+    if video is None:
+        raise NotFoundError("No published lesson has this id.")
+    if not video.is_free:
+        caller = await find_caller(context, credentials)
+        if caller is None or not caller.is_premium:
+            raise PremiumRequiredError
+    response.headers["Cache-Control"] = "no-store"
+    return create_stream(context, video)
