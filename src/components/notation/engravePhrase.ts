@@ -1,4 +1,4 @@
-import { BarlineType, Element, Formatter, Glyphs, Stave } from "vexflow/core";
+import { BarlineType, Element, Formatter, Stave, VexFlow } from "vexflow/core";
 
 import type { Dynamic } from "@/src/domain/music/exercise";
 import { splitIntoBars, type Phrase } from "@/src/domain/music/phrase";
@@ -17,12 +17,12 @@ const DYNAMIC_CLEARANCE = 20;
 const LONE_NOTE_POSITION = 0.3;
 
 const DYNAMIC_GLYPHS: Record<Dynamic, string> = {
-  pp: Glyphs.dynamicPP,
-  p: Glyphs.dynamicPiano,
-  mp: Glyphs.dynamicMP,
-  mf: Glyphs.dynamicMF,
-  f: Glyphs.dynamicForte,
-  ff: Glyphs.dynamicFF,
+  pp: VexFlow.Glyphs.dynamicPP,
+  p: VexFlow.Glyphs.dynamicPiano,
+  mp: VexFlow.Glyphs.dynamicMP,
+  mf: VexFlow.Glyphs.dynamicMF,
+  f: VexFlow.Glyphs.dynamicForte,
+  ff: VexFlow.Glyphs.dynamicFF,
 };
 
 const measurementContext = { measureText: measureGlyph };
