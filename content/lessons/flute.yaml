@@ -21,7 +21,7 @@ lessons:
     order: 2
     videoPath: flute/balancing-the-flute-for-b-a-and-g.mp4
     thumbPath: flute/balancing-the-flute-for-b-a-and-g.jpg
-    description: "Twist the joints together gently, away from the keys, and line up the blowing hole with the first key of the body. Your chin, the base of your left index finger and your right thumb carry the flute. B is left thumb and index finger; add the middle finger for A and the ring finger for G. Keep your right little finger on the E♭ key for all three."
+    description: "Hold the joints where there are no keys, twist them together gently and line up the blowing hole with the first key of the body. Your chin, the base of your left index finger and your right thumb carry the flute. B is left thumb and index finger; add the middle finger for A and the ring finger for G. Keep your right little finger on the E♭ key for all three."
     practiceSteps:
       - "Turn your head slightly left and bring the flute up to meet it."
       - "Hold B, A and G for four counts each."
@@ -137,7 +137,7 @@ lessons:
     order: 9
     videoPath: flute/ode-to-joy-with-a-b-flat.mp4
     thumbPath: flute/ode-to-joy-with-a-b-flat.jpg
-    description: "Beethoven's tune fits the five notes from F to C when you begin on A. It opens A, A, B♭, C, C, B♭, A, G, almost all by step. Each line ends with a long note and a short one before the held note, so count that bar carefully."
+    description: "The first two lines of Beethoven's tune fit the five notes from F to C when you begin on A. The melody opens A, A, B♭, C, C, B♭, A, G, almost all by step. Each line ends with a long note and a short one before the held note, so count that bar carefully."
     practiceSteps:
       - "Practise A, B♭, C, B♭, A until no extra notes slip in."
       - "Clap the ending of the first line: long, short, hold."
@@ -412,7 +412,7 @@ lessons:
     thumbPath: flute/taming-the-open-c-sharp.jpg
     description: "Third-space C♯ has only the right little finger down, and on most flutes it is sharp and pale. Aim the air lower and make more room inside your mouth. Adjust as you arrive, because moving the headjoint for this note would spoil the others."
     practiceSteps:
-      - "Finger low C♯ on the footjoint and overblow the octave as a guide."
+      - "Finger low D, add the C♯ key with your right little finger and overblow the octave as a guide."
       - "Change to open C♯ and match the pitch and colour."
       - "Slur D, C♯, D, keeping the three notes equally rich."
     exercise:
@@ -662,7 +662,7 @@ lessons:
     description: "This E♭ major solo from the second suite floats over a harp. Its broken chords reach into the third octave while the mood stays quiet. Support the note before each rise so that the upper one needs no push."
     practiceSteps:
       - "Slur the E♭ major arpeggio over two octaves."
-      - "Practise each high note of the opening with just the note before it."
+      - "Practise each high note of the opening with just the note before it, using a chart for any above high G."
       - "Play the first eight bars with your breaths marked in pencil."
     exercise:
       kind: scale
