@@ -173,7 +173,7 @@ lessons:
     order: 11
     videoPath: oboe/rolling-to-the-half-hole.mp4
     thumbPath: oboe/rolling-to-the-half-hole.jpg
-    description: "Middle D is low D with the little hole under your left index finger uncovered. Roll or slide the finger towards its neighbour while it still holds the key down. Third-space C♯ and E♭ use the half-hole too, each with a right little-finger key added."
+    description: "Middle D is low D with the little hole under your left index finger uncovered. Roll or slide the finger towards its neighbour while it still holds the key down. The C♯ and E♭ on either side of it use the half-hole too, each with a right little-finger key added."
     practiceSteps:
       - "Rock your index finger open and shut without lifting it."
       - "Play low D, middle D, C♯ and D, then practise crossing from B to C♯."
@@ -246,7 +246,7 @@ lessons:
     order: 15
     videoPath: oboe/frere-jacques-in-f.mp4
     thumbPath: oboe/frere-jacques-in-f.jpg
-    description: "In F major this round starts F, G, A, F, where plain F works well. Its quick bar goes C, D, C, B♭, A, F and dips in and out of the half-hole. For the closing bells, go up from F to third-space C and back."
+    description: "In F major this round starts F, G, A, F, where plain F works well. Its quick bar goes C, D, C, B♭, A, F and dips in and out of the half-hole. The closing bells usually drop to low C, so for now go up from F to third-space C and back."
     practiceSteps:
       - "Play the first four bars, checking the B♭."
       - "Loop C, D, C, B♭ in slow eighth notes."
@@ -661,9 +661,9 @@ lessons:
     order: 18
     videoPath: oboe/dances-from-bachs-first-suite.mp4
     thumbPath: oboe/dances-from-bachs-first-suite.jpg
-    description: "The minuets of the Orchestral Suite No. 1 in C major give the oboes the melody with the violins. Feel the bars in pairs, with more weight on the first of each. Separate the quarter notes with rounded endings so that the dance lifts without pecking."
+    description: "The first minuet of the Orchestral Suite No. 1 in C major gives the oboes the melody with the violins. Feel the bars in pairs, with more weight on the first of each. Separate the quarter notes with rounded endings so that the dance lifts without pecking."
     practiceSteps:
-      - "Step through eight bars of the first minuet while singing it."
+      - "Step through eight bars of the minuet while singing it."
       - "Play it with tapered quarter notes and smoother eighth notes."
       - "Take both repeats, breathing out at one cadence and in at the next."
   - id: oboe-building-lip-endurance
@@ -992,7 +992,7 @@ lessons:
     thumbPath: oboe/first-steps-in-circular-breathing.jpg
     description: "Circular breathing uses air stored in the cheeks to keep the reed sounding while you sniff through your nose. The oboe's small airflow makes it a good instrument to learn on. The join is easiest to hide in a trill, and you still need chances to breathe out."
     practiceSteps:
-      - "Blow bubbles through a thin straw using only cheek air, sniffing as you do."
+      - "Blow bubbles in a glass of water through a thin straw, using only cheek air, sniffing as you do."
       - "Practise switching back to lung air without a gap, first on the straw and then the reed."
       - "Try one switch during a trill, resting if you feel light-headed."
   - id: oboe-double-tonguing-on-a-double-reed
