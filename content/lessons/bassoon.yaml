@@ -21,7 +21,7 @@ lessons:
     order: 2
     videoPath: bassoon/seat-strap-bocal-and-open-f.mp4
     thumbPath: bassoon/seat-strap-bocal-and-open-f.jpg
-    description: "Sit on the seat strap and adjust it until the reed comes to your mouth with your head level. Always hold the bocal close to its cork, as it bends easily, and line up its tiny hole with the pad. Your first note, F on the fourth line of the bass clef, needs only your left thumb on the whisper key."
+    description: "Ask a teacher to show you how the joints fit together before you try it alone. Sit on the seat strap and adjust it until the reed comes to your mouth with your head level. Always hold the bocal close to its cork, as it bends easily, and line up its tiny hole with the pad. Your first note, F on the fourth line of the bass clef, needs only your left thumb on the whisper key."
     practiceSteps:
       - "Let the bassoon lean across you, resting on the base of your left index finger."
       - "Press the whisper key and see that its pad closes the hole on the bocal."
@@ -75,7 +75,7 @@ lessons:
     order: 5
     videoPath: bassoon/tonguing-with-a-gentle-dah.mp4
     thumbPath: bassoon/tonguing-with-a-gentle-dah.jpg
-    description: 'Touch the tip of the reed with your tongue, just behind its own tip, and pull away as if saying "dah". Keep blowing between the notes. If your jaw bounces, each note will start with a scoop in pitch.'
+    description: 'Touch the tip of the reed with the spot just behind the tip of your tongue, and pull away as if saying "dah". Keep blowing between the notes. If your jaw bounces, each note will start with a scoop in pitch.'
     practiceSteps:
       - "Hold C and interrupt it four times with your tongue."
       - "Repeat in front of a mirror until your chin stays still."
@@ -241,7 +241,7 @@ lessons:
     order: 15
     videoPath: bassoon/twinkle-twinkle-with-an-e-flat.mp4
     thumbPath: bassoon/twinkle-twinkle-with-an-e-flat.jpg
-    description: "From low B♭ this tune jumps to open F, visits the half-hole G and steps home through E♭. It gathers three different kinds of fingering into a melody you already know. Use the second note of each pair to think ahead to the next shape."
+    description: "From the B♭ on the second line, this tune jumps to open F, visits the half-hole G and steps home through E♭. It gathers three different kinds of fingering into a melody you already know. Use the second note of each pair to think ahead to the next shape."
     practiceSteps:
       - "Jump from B♭ to F, leaving only the whisper key down."
       - "Play F, E♭, D, C, B♭ in pairs of notes."
@@ -918,10 +918,10 @@ lessons:
     practiceSteps:
       - "Alternate each pair from high E to A, naming the fingers that change."
       - "Slur broken thirds from middle C up to high A."
-      - "Play B major over two octaves, slowing only the top five notes at first."
+      - "Play A♭ major over two octaves, slowing only the top five notes at first."
     exercise:
       kind: scale
-      key: "B"
+      key: "Ab"
       mode: major
       octaves: 2
       tempo: 84
