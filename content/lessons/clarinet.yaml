@@ -237,7 +237,7 @@ lessons:
     order: 16
     videoPath: clarinet/the-register-key-and-the-clarion.mp4
     thumbPath: clarinet/the-register-key-and-the-clarion.jpg
-    description: "Opening the register key makes a low note jump up twelve note names, into the clarion register. Low A becomes E5, low G becomes D5 and low F becomes C5. Your thumb must keep its hole covered as it nudges the key, and your lips should not change at all."
+    description: "Opening the register key makes a low note jump up a twelfth, which is an octave and a fifth, into the clarion register. Low A becomes E5, low G becomes D5 and low F becomes C5. Your thumb must keep its hole covered as it nudges the key, and your lips should not change at all."
     practiceSteps:
       - "Hold a strong low A and tip your thumb onto the register key."
       - "Do the same from low G, low F and low E, which gives B4."
@@ -440,7 +440,7 @@ lessons:
     order: 6
     videoPath: clarinet/the-londonderry-air.mp4
     thumbPath: clarinet/the-londonderry-air.jpg
-    description: "This Irish melody, begun on B4 in C major, stays mostly in the singing clarion. Each phrase starts with a three-note pickup that should lead forward. The high point comes only once, near the end, so save your richest sound for it."
+    description: "This Irish melody, begun on B3 in C major, climbs from the chalumeau through the throat notes into the clarion. Each phrase starts with a three-note pickup that should lead forward. The high point, E5, comes only once, near the end, so save your richest sound for it."
     practiceSteps:
       - "Play each pickup with the long note it leads to, growing slightly."
       - "Add resonance fingers to every sustained throat note."
@@ -495,7 +495,7 @@ lessons:
     practiceSteps:
       - "Slur C5 to F5 until the little finger and two right fingers lift as one."
       - "Play the first four bars while counting eighth notes in your head."
-      - "Shape the next four as a gradual rise, keeping the rests in time."
+      - "Shape the next four as an answer to them, keeping the rests in time."
     exercise:
       kind: scale
       key: "F"
@@ -511,7 +511,7 @@ lessons:
     order: 10
     videoPath: clarinet/dynamics-without-pitch-drift.mp4
     thumbPath: clarinet/dynamics-without-pitch-drift.jpg
-    description: "Unlike most wind instruments, the clarinet goes flat when loud and sharp when soft. In forte, keep the corners firm and the tongue high. In piano, ease the jaw and let the lips, rather than the teeth, support the reed."
+    description: "The clarinet tends to go flat when loud and sharp when soft, the opposite of the flute. In forte, keep the corners firm and the tongue high. In piano, ease the jaw and let the lips, rather than the teeth, support the reed."
     practiceSteps:
       - "Play C4 loudly and softly with a tuner, and note how far it moves."
       - "Swell and fade over twelve counts while holding the pitch steady."
@@ -558,7 +558,7 @@ lessons:
       kind: scale
       key: "D"
       mode: harmonicMinor
-      octaves: 2
+      octaves: 1
       tempo: 66
       noteValue: quarter
   - id: clarinet-scales-in-sharp-keys
@@ -609,7 +609,7 @@ lessons:
     order: 15
     videoPath: clarinet/joplins-the-entertainer.mp4
     thumbPath: clarinet/joplins-the-entertainer.jpg
-    description: "Scott Joplin's rag of 1902 sets a syncopated tune against a steady marching bass. In C major it opens D, D♯, E and then bounces between that E and the C above. Keep the rhythm straight and unhurried, leaning on the notes that fall between beats."
+    description: "Scott Joplin's rag of 1902 sets a syncopated tune against a steady marching bass. In C major its main tune opens D, D♯, E and then bounces between that E and the C above. Keep the rhythm straight and unhurried, leaning on the notes that fall between beats."
     practiceSteps:
       - "Clap the first phrase while counting every subdivision aloud."
       - "Slur E4 to C5 slowly until all the fingers land together."
@@ -753,14 +753,12 @@ lessons:
     practiceSteps:
       - "Slur G5 to E6, rolling the finger until the change is as quiet as a step."
       - "Try your chart's fingerings for F♯6 and G6 with a tuner and note the best."
-      - "Play G major from G4 to G6, keeping the jaw still."
+      - "Play G major from G4 to G6, keeping the jaw still, then hold the top note."
     exercise:
-      kind: scale
-      key: "G"
-      mode: major
-      octaves: 2
-      tempo: 80
-      noteValue: eighth
+      kind: longTone
+      note: "G6"
+      durationSec: 6
+      dynamic: mf
   - id: clarinet-webers-concertino
     instrument: clarinet
     title: "Weber's Concertino"
@@ -1085,14 +1083,14 @@ lessons:
     order: 21
     videoPath: clarinet/saint-saenss-clarinet-sonata.mp4
     thumbPath: clarinet/saint-saenss-clarinet-sonata.jpg
-    description: "Saint-Saëns wrote this sonata in 1921, the last year of his life. Its slow movement gives a solemn melody loudly in the chalumeau and then very softly high above, and the finale races before returning to the gentle opening tune. It draws on every register and nearly every skill in this course."
+    description: "Saint-Saëns wrote this sonata in 1921, the last year of his life. Its slow movement, in written F minor, gives a solemn melody loudly in the chalumeau and then very softly high above, and the finale races before returning to the gentle opening tune. It draws on every register and nearly every skill in this course."
     practiceSteps:
       - "Play the two halves of the slow movement back to back, keeping both in tune."
       - "Learn the finale's runs in short groups, marking little-finger choices as you go."
       - "Rehearse going from the last fast passage into the quiet ending with a settled breath."
     exercise:
       kind: scale
-      key: "Eb"
+      key: "F"
       mode: harmonicMinor
       octaves: 2
       tempo: 60
