@@ -338,7 +338,7 @@ lessons:
     order: 21
     videoPath: saxophone/swing-low-sweet-chariot.mp4
     thumbPath: saxophone/swing-low-sweet-chariot.jpg
-    description: "This spiritual uses a five-note pentatonic scale, which in G is G, A, B, D and E. Starting on B4, it dips to low D and rises to D5. Play it as you would sing it, holding the long notes and letting the short ones fall easily."
+    description: "This spiritual uses a five-note pentatonic scale, which in G is G, A, B, D and E. Starting on B4, it dips to low D and climbs into the octave-key notes. Play it as you would sing it, holding the long notes and letting the short ones fall easily."
     practiceSteps:
       - "Play the five notes up and down until you know them without looking."
       - "Work out the chorus by ear from its first notes, B, G, B."
@@ -498,7 +498,7 @@ lessons:
     order: 9
     videoPath: saxophone/saint-saenss-the-swan.mp4
     thumbPath: saxophone/saint-saenss-the-swan.jpg
-    description: "The Swan was written for cello, and its gliding line suits any saxophone. In G major it opens G5, F♯5, B4 and later rises by step to B5. Downward slurs come out cleanly when you hear the lower note first and release the octave key exactly with the fingers."
+    description: "The Swan was written for cello, and its gliding line suits any saxophone. In G major it opens G5, F♯5, B4 and later runs up a scale and leaps to B5. Downward slurs come out cleanly when you hear the lower note first and release the octave key exactly with the fingers."
     practiceSteps:
       - "Slur F♯5 down to B4 until no other note sounds between them."
       - "Count the six quarter notes of each bar aloud while fingering the first phrase."
@@ -1034,11 +1034,11 @@ lessons:
     description: "Soprano and tenor are in B♭ while alto and baritone are in E♭, so a quartet rehearses best by naming concert pitches. A unison may put one player on a sharp note and another on a flat one. Build each chord from its root, add the fifth, and place a major third about 14 cents below the tuner's centre."
     practiceSteps:
       - "Work out your written notes for a concert B♭ major chord."
-      - "Hold each against a concert B♭ drone, adjusting until the beating stops."
+      - "Hold each against a concert B♭ drone, adjusting until the beating stops, and start with written G, which is in the chord on every saxophone."
       - "Practise leading an entry with a breath in tempo and ending it with a small nod."
     exercise:
       kind: longTone
-      note: "E5"
+      note: "G4"
       durationSec: 16
       dynamic: mp
   - id: saxophone-wide-slurs-and-the-two-octave-vents
