@@ -489,11 +489,11 @@ lessons:
     order: 9
     videoPath: trumpet/reveille-on-the-open-harmonics.mp4
     thumbPath: trumpet/reveille-on-the-open-harmonics.jpg
-    description: "The American bugle call Reveille leaps around G4, C5 and E5 without a single valve. The higher harmonics lie closer together, so it is easy to overshoot. Accuracy comes from hearing each pitch and making the smallest change that reaches it."
+    description: "The opening of the American bugle call Reveille leaps around G4, C5 and E5 without a single valve. The higher harmonics lie closer together, so it is easy to overshoot. Accuracy comes from hearing each pitch and making the smallest change that reaches it."
     practiceSteps:
       - "Play G, C, E, C, G slowly, singing it first."
       - "Buzz the opening of the call on the mouthpiece at half speed."
-      - "Play it on the trumpet, speeding up only after three runs with no split notes."
+      - "Play that opening on the trumpet, speeding up only after three runs with no split notes."
   - id: trumpet-tongue-arch-up-to-g5
     instrument: trumpet
     title: "Tongue arch up to G5"
@@ -586,14 +586,14 @@ lessons:
     order: 15
     videoPath: trumpet/verdis-triumphal-march-from-aida.mp4
     thumbPath: trumpet/verdis-triumphal-march-from-aida.jpg
-    description: "Verdi had long, straight trumpets made for this march in his opera Aida. The tune covers only a few notes, so its character comes from rhythm and a broad, even tone. Its triplets must divide the beat into three equal parts, clearly different from a dotted figure."
+    description: "Verdi had long, straight trumpets made for this march in his opera Aida. Their tune begins in concert A♭ major, which is your written B♭ major. It covers only a few notes, so its character comes from rhythm and a broad, even tone. Its triplets must divide the beat into three equal parts, clearly different from a dotted figure."
     practiceSteps:
       - "Clap a beat of triplets and a beat of dotted rhythm in turn."
       - "Play the rhythm of the opening on one note."
       - "Play the melody at a walking pace, sustaining every long note to its end."
     exercise:
       kind: scale
-      key: "Ab"
+      key: "Bb"
       mode: major
       octaves: 1
       tempo: 88
@@ -741,7 +741,7 @@ lessons:
       kind: scale
       key: "Bb"
       mode: major
-      octaves: 2
+      octaves: 1
       tempo: 60
       noteValue: quarter
   - id: trumpet-building-towards-high-c
@@ -759,7 +759,7 @@ lessons:
       - "Finish with a minute of soft, low notes."
     exercise:
       kind: scale
-      key: "C"
+      key: "A"
       mode: major
       octaves: 2
       tempo: 80
@@ -772,7 +772,7 @@ lessons:
     order: 5
     videoPath: trumpet/from-fast-slurs-to-lip-trills.mp4
     thumbPath: trumpet/from-fast-slurs-to-lip-trills.jpg
-    description: 'A lip trill is a rapid slur between neighbouring harmonics, which lie about a tone apart near the top of the staff. The movement comes from a tiny "ah-ee" of the tongue over constant air. Find the point where the note is about to flip and stay close to it.'
+    description: 'A lip trill is a rapid slur between neighbouring harmonics, which on the longer fingerings lie only a tone apart near the top of the staff. The movement comes from a tiny "ah-ee" of the tongue over constant air. Find the point where the note is about to flip and stay close to it.'
     practiceSteps:
       - "With valves 1 and 3 down, slur slowly between D5 and the F above it."
       - "On the same fingering, alternate F5 and G5 in eighth notes, then triplets."
@@ -832,7 +832,7 @@ lessons:
       kind: scale
       key: "B"
       mode: major
-      octaves: 2
+      octaves: 1
       tempo: 72
       noteValue: eighth
   - id: trumpet-beethovens-offstage-leonore-call
