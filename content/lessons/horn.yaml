@@ -21,7 +21,7 @@ lessons:
     order: 2
     videoPath: horn/setting-the-small-mouthpiece.mp4
     thumbPath: horn/setting-the-small-mouthpiece.jpg
-    description: "Most horn players rest about two thirds of the rim on the upper lip and one third on the lower. Say ’em’, keep the corners firm and the chin flat, and blow. With no levers down, your first note will probably be middle C, E or G."
+    description: "Most horn players rest about two thirds of the rim on the upper lip and one third on the lower. Say ‘em’, keep the corners firm and the chin flat, and blow. With no levers down, your first note will probably be middle C, E or G."
     practiceSteps:
       - "Check the position of the rim in a mirror."
       - "Buzz three easy notes on the mouthpiece alone."
@@ -42,7 +42,7 @@ lessons:
     description: "This song begins with three neighbours: E (open), D (lever 1) and middle C (open). Because E and C share a fingering, singing the tune is the best way to get it right. These fingerings are for the F horn, or the F side of a double horn."
     practiceSteps:
       - "Sing E, D, C, D, E, E, E while moving your finger."
-      - "Play that much slowly, starting each note with a gentle ’too’."
+      - "Play that much slowly, starting each note with a gentle ‘too’."
       - "Finish the song, adding open G for the one higher note."
   - id: horn-telling-c-e-and-g-apart
     instrument: horn
@@ -72,7 +72,7 @@ lessons:
     thumbPath: horn/five-notes-with-a-light-tongue.jpg
     description: "Add F, on lever 1, and you can walk from middle C up to G. Touch the tongue just behind the top teeth and let it fall away quickly. A heavy tongue can knock a horn note on to its neighbour."
     practiceSteps:
-      - "Play four Fs on one breath, saying ’doo’ for each."
+      - "Play four Fs on one breath, saying ‘doo’ for each."
       - "Walk C, D, E, F, G and back with two notes on every step."
       - "Start F cleanly and hold it without a second push."
     exercise:
@@ -165,7 +165,7 @@ lessons:
     order: 11
     videoPath: horn/slurring-the-open-chord.mp4
     thumbPath: horn/slurring-the-open-chord.jpg
-    description: "A slur between open notes uses no tongue and no fingers. Let the vowel change from ’oh’ towards ’ee’ as you rise, and keep blowing between the notes. A small, smooth change is all that the horn needs."
+    description: "A slur between open notes uses no tongue and no fingers. Let the vowel change from ‘oh’ towards ‘ee’ as you rise, and keep blowing between the notes. A small, smooth change is all that the horn needs."
     practiceSteps:
       - "Make a gentle siren on the mouthpiece from C to G."
       - "Slur C, E, G, E, C on one breath."
@@ -178,7 +178,7 @@ lessons:
     order: 12
     videoPath: horn/a-hunting-we-will-go.mp4
     thumbPath: horn/a-hunting-we-will-go.jpg
-    description: "Horns were played outdoors on the hunt long before they joined the orchestra, and 6/8 is the rhythm of those calls. Give this traditional tune that galloping feel, with two beats in a bar and a long-short pattern on each. The short note leads into the next long one."
+    description: "Horns were played outdoors on the hunt long before they joined the orchestra, and 6/8 is the rhythm of those calls. Play this old song with that galloping feel, counting two beats in a bar and making its pairs of notes long-short. The short note leads into the next long one."
     practiceSteps:
       - "Chant the words while tapping two beats in a bar."
       - "Play the long-short rhythm on open G."
@@ -262,7 +262,7 @@ lessons:
     thumbPath: horn/playing-on-the-offbeat.jpg
     description: "In marches, horns often play between the beats while the basses play on them. Feel the silent beat as part of your pattern, and keep your lips set through it. Breathing in every rest will make you late and full of stale air."
     practiceSteps:
-      - "Tap your foot and say ’and’ between the taps."
+      - "Tap your foot and say ‘and’ between the taps."
       - "Play short offbeat Es for four bars with a metronome at 72."
       - "Change between E and F every bar, breathing only every fourth bar."
   - id: horn-amazing-grace-from-middle-c
@@ -324,10 +324,10 @@ lessons:
     order: 21
     videoPath: horn/evening-prayer-by-humperdinck.mp4
     thumbPath: horn/evening-prayer-by-humperdinck.jpg
-    description: "The overture to Hansel and Gretel opens with four horns playing this hymn-like tune. Try the melody in C major, where it sits comfortably in your range. Each note should last right up to the next, as it would on an organ."
+    description: "The overture to Hansel and Gretel opens with four horns playing this hymn-like tune. Try its opening in C major, leaving any higher phrases until later. Each note should last right up to the next, as it would on an organ."
     practiceSteps:
       - "Sing the first phrase slowly and choose one place to breathe."
-      - "Play it with the softest ’doo’ you can manage."
+      - "Play it with the softest ‘doo’ you can manage."
       - "Hold a quiet G and carry that calm sound back into the tune."
     exercise:
       kind: longTone
@@ -342,7 +342,7 @@ lessons:
     order: 1
     videoPath: horn/meeting-the-b-flat-side.mp4
     thumbPath: horn/meeting-the-b-flat-side.jpg
-    description: "On most double horns the thumb lever switches to a shorter B♭ horn, where high notes lie further apart. Many players change over at second-line G♯. With the thumb down, C is open, C♯ is 2 and 3, D is 1 and 2, and E♭ is 1."
+    description: "On most double horns the thumb lever switches to a shorter B♭ horn, where high notes lie further apart. Many players change over at second-line G♯. With the thumb down, C is open, C♯ is 2 and 3, D is 1 and 2, and E♭ is 1. On a single F horn, use 2 for that C♯ and play the D open."
     practiceSteps:
       - "Play A, B and C on each side and compare the feel."
       - "Slur from G on the F side to A on the B♭ side until the thumb moves with the fingers."
@@ -377,7 +377,7 @@ lessons:
     thumbPath: horn/webers-huntsmens-chorus.jpg
     description: "This chorus from Der Freischütz is led by a quartet of horns. Its energy comes from a springing upbeat and tidy quick notes. Learn the melody in a key that keeps it within the staff, and keep the repeated notes light."
     practiceSteps:
-      - "Speak the rhythm of the first eight bars on ’ta’."
+      - "Speak the rhythm of the first eight bars on ‘ta’."
       - "Play them slowly with the quick notes a little softer than the long ones."
       - "Raise the tempo in small steps, keeping each upbeat in time."
   - id: horn-tuning-both-sides-of-a-double-horn
@@ -623,7 +623,7 @@ lessons:
     description: "E major joins your low register to the top of the staff. On the B♭ side, D♯ is lever 1 and top E is lever 2. Coming up from the low notes, make sure that the jaw returns to its usual position before the second octave."
     practiceSteps:
       - "Play the low octave slowly, naming all four sharps."
-      - "Slur from B up to top E, letting the vowel narrow to ’ee’."
+      - "Slur from B up to top E, letting the vowel narrow to ‘ee’."
       - "Join both octaves without lifting the mouthpiece from your lips."
     exercise:
       kind: scale
@@ -790,8 +790,8 @@ lessons:
     thumbPath: horn/richard-strausss-first-concerto.jpg
     description: "The solo part opens with an unaccompanied fanfare and soon turns to a long lyrical theme. The concerto is in E♭ major, which is B♭ major on the F horn. The fanfare must keep its brilliance all the way down to the lowest note."
     practiceSteps:
-      - "Play B♭ major over two octaves with an equally full tone throughout."
-      - "Practise the fanfare’s first note ten times from silence."
+      - "Once high B♭ comes freely, play B♭ major over two octaves with an equally full tone throughout."
+      - "Start the fanfare’s first note five times from silence, resting between tries."
       - "Play the fanfare and then the lyrical theme, changing character without changing your posture."
     exercise:
       kind: scale
@@ -826,14 +826,14 @@ lessons:
     order: 8
     videoPath: horn/double-tonguing-without-splits.mp4
     thumbPath: horn/double-tonguing-without-splits.jpg
-    description: "On horn, a hard ’k’ disturbs the air enough to tip a note on to the next harmonic. Use ’doo-goo’, with the ’goo’ made as far forward in the mouth as you can. Keep the notes long while you learn, since speed will shorten them for you."
+    description: "On horn, a hard ‘k’ disturbs the air enough to tip a note on to the next harmonic. Use ‘doo-goo’, with the ‘goo’ made as far forward in the mouth as you can. Keep the notes long while you learn, since speed will shorten them for you."
     practiceSteps:
-      - "Play repeated Gs with ’goo’ alone until they start cleanly."
+      - "Play repeated Gs with ‘goo’ alone until they start cleanly."
       - "Alternate the syllables in bursts of five notes."
-      - "Double tongue F major, making the levers meet each syllable."
+      - "Double tongue C major from middle C, making the levers meet each syllable."
     exercise:
       kind: scale
-      key: "F"
+      key: C
       mode: major
       octaves: 1
       tempo: 138
@@ -1040,9 +1040,9 @@ lessons:
     thumbPath: horn/fast-runs-across-the-thumb-change.jpg
     description: "In a quick run, switching sides at the usual place can make a clumsy fingering. It is often cleaner to stay on the B♭ side further down, where F is open, E is 2 and D is 1 and 2. Check second-line G on lever 1, and write your choice in the part."
     practiceSteps:
-      - "Play D major with your normal change of side."
-      - "Play it entirely on the B♭ side, finding the middle F♯ on 1 and 2, and compare."
-      - "Use the smoother choices in a two-octave run."
+      - "Play one octave of D major from the D above middle C, with your normal change of side."
+      - "Play that octave entirely on the B♭ side, with F♯ on 1 and 2, and compare."
+      - "Add the octave below for a two-octave run, keeping low F♯ and G on the F side."
     exercise:
       kind: scale
       key: "D"
