@@ -52,7 +52,7 @@ lessons:
     order: 4
     videoPath: euphonium/bass-clef-or-treble-clef.mp4
     thumbPath: euphonium/bass-clef-or-treble-clef.jpg
-    description: "Euphonium music comes in two clefs that use different names for the same sounds. The open note that bass-clef readers call low B♭ is middle C to treble-clef readers, and the fingering is identical. Learn the clef that your band uses, and remember that ’concert pitch’ means the bass-clef name."
+    description: "Euphonium music comes in two clefs that use different names for the same sounds. The open note that bass-clef readers call low B♭ is middle C to treble-clef readers, and the fingering is identical. Learn the clef that your band uses, and remember that ‘concert pitch’ means the bass-clef name."
     practiceSteps:
       - "Check the clef on your band music and choose the same one in the app."
       - "Write your five notes from B♭ to F (treble C to G) with their valves underneath."
@@ -83,10 +83,10 @@ lessons:
     order: 6
     videoPath: euphonium/winter-goodbye-sweetly.mp4
     thumbPath: euphonium/winter-goodbye-sweetly.jpg
-    description: "This German folk song, Winter ade, opens with two little falling phrases: D, D, C, B♭ (treble E, E, D, C). The name euphonium comes from the Greek for ’sweet-sounding’, and this is music to prove it. Count three in a bar and give each long note all of its time."
+    description: "This German folk song, Winter ade, opens with two little falling phrases: D, D, C, B♭ (treble E, E, D, C). The name euphonium comes from the Greek for ‘sweet-sounding’, and this is music to prove it. Count three in a bar and give each long note all of its time."
     practiceSteps:
       - "Hum the opening phrase and finger along."
-      - "Play it twice, starting each note with a soft ’daw’."
+      - "Play it twice, starting each note with a soft ‘daw’."
       - "Hold the first note by itself, then play the phrase with that sound."
     exercise:
       kind: longTone
@@ -101,9 +101,9 @@ lessons:
     order: 7
     videoPath: euphonium/the-round-euphonium-tone.mp4
     thumbPath: euphonium/the-round-euphonium-tone.jpg
-    description: "The tubing widens for most of its length, which gives the euphonium its mellow voice. You bring that out by keeping your teeth apart and your tongue low, as in the word ’law’. Closed teeth make the sound thin and nasal."
+    description: "The tubing widens for most of its length, which gives the euphonium its mellow voice. You bring that out by keeping your teeth apart and your tongue low, as in the word ‘law’. Closed teeth make the sound thin and nasal."
     practiceSteps:
-      - "Play a note while thinking ’ee’, then ’aw’, and hear the difference."
+      - "Play a note while thinking ‘ee’, then ‘aw’, and hear the difference."
       - "Listen to a minute of a euphonium solo and imitate one long note."
       - "Hold E♭ (treble F) on valve 1 with your roundest vowel."
     exercise:
@@ -119,7 +119,7 @@ lessons:
     order: 8
     videoPath: euphonium/tongued-or-slurred.mp4
     thumbPath: euphonium/tongued-or-slurred.jpg
-    description: "A curved line over different notes means that you tongue only the first and change the rest with the valves. Without a slur, begin each note with a neat ’taw’ behind the top teeth. The breath is the same for both."
+    description: "A curved line over different notes means that you tongue only the first and change the rest with the valves. Without a slur, begin each note with a neat ‘taw’ behind the top teeth. The breath is the same for both."
     practiceSteps:
       - "Play your five notes upwards in one slur."
       - "Play them again, tonguing each without stopping the air."
@@ -132,7 +132,7 @@ lessons:
     order: 9
     videoPath: euphonium/long-long-ago-in-pairs.mp4
     thumbPath: euphonium/long-long-ago-in-pairs.jpg
-    description: "This song by Thomas Haynes Bayly starts on low B♭ (treble C) and adds one new note, G (treble A), on valves 1 and 2. Its eighth notes sound graceful when slurred in twos. The new note is just one step above your open F (treble G)."
+    description: "This song by Thomas Haynes Bayly starts on low B♭ (treble C), and its first line adds one new note, G (treble A), on valves 1 and 2. Its eighth notes sound graceful when slurred in twos. The new note is just one step above your open F (treble G)."
     practiceSteps:
       - "Slur from the open note up to the new one and back."
       - "Tap the rhythm of the first line, fitting two eighth notes into a beat."
@@ -180,7 +180,7 @@ lessons:
     thumbPath: euphonium/the-first-nowell-by-step.jpg
     description: "This carol begins on D (treble E), dips to the bottom of your scale and then climbs all the way up it. It is in three time and starts before the bar line. Let the rising notes grow so that the top one arrives easily."
     practiceSteps:
-      - "Count ’one, two’ and come in on three."
+      - "Count ‘one, two’ and come in on three."
       - "Practise the climb as a slurred scale with a crescendo."
       - "Play the verse, breathing only after the long notes."
   - id: euphonium-slurs-that-need-no-valves
@@ -260,9 +260,9 @@ lessons:
     order: 17
     videoPath: euphonium/short-notes-that-still-ring.mp4
     thumbPath: euphonium/short-notes-that-still-ring.jpg
-    description: "A staccato dot asks for space after a note, not for a harder start. Think of a bouncing ball, and end the note by stopping the breath with your mouth still open. Saying ’tut’ cuts off the ring."
+    description: "A staccato dot asks for space after a note, not for a harder start. Think of a bouncing ball, and end the note by stopping the breath with your mouth still open. Saying ‘tut’ cuts off the ring."
     practiceSteps:
-      - "Play four short notes on ’taw’ and listen to the room after each."
+      - "Play four short notes on ‘taw’ and listen to the room after each."
       - "Alternate a bar of long notes with a bar of short ones."
       - "Play C major (treble D major) with light spaces, using valve 2 for the third note and 1 and 2 for the seventh."
     exercise:
@@ -395,7 +395,7 @@ lessons:
     order: 4
     videoPath: euphonium/beginning-a-jaw-vibrato.mp4
     thumbPath: euphonium/beginning-a-jaw-vibrato.jpg
-    description: "Vibrato is part of the euphonium’s solo voice, and it is usually made with a tiny movement of the jaw. Mouth ’vah-vah’ while the air stays perfectly steady. Start slowly and in rhythm so that it never becomes a nervous shake."
+    description: "Vibrato is part of the euphonium’s solo voice, and it is usually made with a tiny movement of the jaw. Mouth ‘vah-vah’ while the air stays perfectly steady. Start slowly and in rhythm so that it never becomes a nervous shake."
     practiceSteps:
       - "Hold upper B♭ (treble C) with a completely straight tone."
       - "Add two, then three, then four even waves per beat at 60."
@@ -517,12 +517,12 @@ lessons:
     thumbPath: euphonium/a-smooth-chromatic-octave.jpg
     description: "Chromatic runs decorate a great deal of euphonium music, and they should sound poured out. The fingering pattern gets shorter as you rise because the open notes come closer together. Blow as if the whole run were one long note."
     practiceSteps:
-      - "From F in the staff (treble G), finger open, 2 and 3, 1 and 2, 1, 2, open."
-      - "Continue with 1 and 2, 1, 2, open, 1, 2, open to complete the octave."
+      - "From low B♭ (treble C), finger open, 2 and 4 (or all three), 4 (or 1 and 3), 2 and 3, 1 and 2, 1, 2, open."
+      - "Continue above F (treble G) with 2 and 3, 1 and 2, 1, 2, open to complete the octave."
       - "Slur the run up and down, then play it lightly tongued."
     exercise:
       kind: scale
-      key: "F"
+      key: Bb
       mode: chromatic
       octaves: 1
       tempo: 80
@@ -538,13 +538,13 @@ lessons:
     description: "The March of the Second Suite in F hands the euphonium the folk song Swansea Town. It is a sailor’s song, so it needs breadth and a good stride. Keep two beats in a bar and carry the long notes forward into the next phrase."
     practiceSteps:
       - "Sing the solo while walking in time."
-      - "Practise its highest phrase by itself while your lips are fresh."
+      - "Practise its highest phrase by itself while your lips are fresh, an octave lower if it is still out of reach."
       - "Play it through at march tempo with a full tone and no clipped endings."
     exercise:
       kind: scale
       key: "F"
       mode: major
-      octaves: 1
+      octaves: 2
       tempo: 100
       noteValue: quarter
   - id: euphonium-blending-with-tubas-and-horns
@@ -602,7 +602,7 @@ lessons:
       kind: scale
       key: "G"
       mode: major
-      octaves: 2
+      octaves: 1
       tempo: 60
       noteValue: eighth
   - id: euphonium-swelling-and-fading-on-one-note
@@ -682,11 +682,11 @@ lessons:
     order: 20
     videoPath: euphonium/first-steps-in-double-tonguing.mp4
     thumbPath: euphonium/first-steps-in-double-tonguing.jpg
-    description: "For passages too quick to single tongue, alternate the tip and the back of the tongue with ’ta-ka’. The euphonium’s wide bore softens every start, so the ’ka’ must be quite definite. Stay on one comfortable pitch until the two sounds are twins."
+    description: "For passages too quick to single tongue, alternate the tip and the back of the tongue with ‘ta-ka’. The euphonium’s wide bore softens every start, so the ‘ka’ must be quite definite. Stay on one comfortable pitch until the two sounds are twins."
     practiceSteps:
-      - "Whisper ’ta-ka’ in steady eighth notes with plenty of air."
-      - "Play ’ka-ta’ on F (treble G), putting the weak syllable on the beat."
-      - "Play ’ta-ka-ta-ka-ta’ bursts on each note of a scale."
+      - "Whisper ‘ta-ka’ in steady eighth notes with plenty of air."
+      - "Play ‘ka-ta’ on F (treble G), putting the weak syllable on the beat."
+      - "Play ‘ta-ka-ta-ka-ta’ bursts on each note of a scale."
   - id: euphonium-bizets-toreador-song
     instrument: euphonium
     title: "Bizet’s Toreador Song"
@@ -726,7 +726,7 @@ lessons:
     order: 2
     videoPath: euphonium/triple-tonguing-for-variations.mp4
     thumbPath: euphonium/triple-tonguing-for-variations.jpg
-    description: "The showpieces borrowed from the cornet are full of rapid triplets, tongued ’ta-ta-ka’. Often the first note carries the tune and the other two decorate it. Keep the decoration lighter, but give it just as much air."
+    description: "The showpieces borrowed from the cornet are full of rapid triplets, tongued ‘ta-ta-ka’. Often the first note carries the tune and the other two decorate it. Keep the decoration lighter, but give it just as much air."
     practiceSteps:
       - "Play even triplets on one note, accenting each syllable in turn."
       - "Move the first note of each triplet up a scale while repeating F (treble G) for the other two."
@@ -781,12 +781,12 @@ lessons:
     practiceSteps:
       - "Slur the first five notes up and down four times on one breath."
       - "Start the same pattern on each note of the scale."
-      - "Play both octaves, leaving out the highest notes until they come easily."
+      - "Play one octave evenly, starting on 2 and 4, or on all three valves."
     exercise:
       kind: scale
       key: "B"
       mode: major
-      octaves: 2
+      octaves: 1
       tempo: 96
       noteValue: eighth
   - id: euphonium-the-tenor-tuba-in-holsts-mars
@@ -922,7 +922,7 @@ lessons:
     order: 13
     videoPath: euphonium/reading-the-other-clef-and-tenor.mp4
     thumbPath: euphonium/reading-the-other-clef-and-tenor.jpg
-    description: "Players who read both clefs can sit in any band, and tenor clef opens up cello and bassoon music. Treble-clef readers can treat tenor clef as their own by removing two flats or adding two sharps, taking care over accidentals. Bass-clef readers can use the same trick in reverse to read treble parts."
+    description: "Players who read both clefs can sit in any band, and tenor clef opens up cello and bassoon music. Treble-clef readers can treat tenor clef as their own by removing two flats or adding two sharps, taking care over accidentals. Once they know tenor clef, bass-clef readers can use the same trick in reverse to read treble parts."
     practiceSteps:
       - "Write a scale that you know in bass, tenor and B♭ treble clefs."
       - "Play all three and confirm that they sound identical."
@@ -942,7 +942,7 @@ lessons:
     order: 14
     videoPath: euphonium/double-tonguing-through-scales.mp4
     thumbPath: euphonium/double-tonguing-through-scales.jpg
-    description: "Once the pitch changes on every syllable, the fingers have to match a tongue that is already fast. Slurring the passage shows whether they are even on their own. Soften to ’da-ga’ for running lines so that the tone survives."
+    description: "Once the pitch changes on every syllable, the fingers have to match a tongue that is already fast. Slurring the passage shows whether they are even on their own. Soften to ‘da-ga’ for running lines so that the tone survives."
     practiceSteps:
       - "Slur A major (treble B major) with a metronome until it is level."
       - "Double tongue its rhythm on one open note."
