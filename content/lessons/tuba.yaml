@@ -21,10 +21,10 @@ lessons:
     order: 2
     videoPath: tuba/a-loose-buzz-and-your-first-f.mp4
     thumbPath: tuba/a-loose-buzz-and-your-first-f.jpg
-    description: "Tuba notes come from a slow, floppy vibration in the middle of the lips, with the corners gently firm. With no valves down you will probably find F, just below the staff, or the B♭ beneath it. Either is a good start."
+    description: "Tuba notes come from a slow, floppy vibration in the middle of the lips, with the corners gently firm. With no valves down you will probably find F, just below the staff, or the B♭ beneath it. Either is a good start. The notes and fingerings in this course are for a BB♭ tuba, so ask a teacher for the matching ones if yours is in E♭, C or F."
     practiceSteps:
       - "Flutter your lips like a horse, then do the same into the mouthpiece."
-      - "Put the mouthpiece in with a light twist and blow a warm ’hoh’ with no valves down."
+      - "Put the mouthpiece in with a light twist and blow a warm ‘hoh’ with no valves down."
       - "Listen to F and match it for four seconds, resting between tries."
     exercise:
       kind: longTone
@@ -52,7 +52,7 @@ lessons:
     order: 4
     videoPath: tuba/filling-up-for-a-big-instrument.mp4
     thumbPath: tuba/filling-up-for-a-big-instrument.jpg
-    description: "A tuba uses air faster than almost any other instrument, so frequent breaths are normal. Breathe in through your mouth with a quiet ’oh’ and let your ribs and belly expand. A hissing breath means that your tongue or teeth are in the way."
+    description: "A tuba uses air faster than almost any other instrument, so frequent breaths are normal. Breathe in through your mouth with a quiet ‘oh’ and let your ribs and belly expand. A hissing breath means that your tongue or teeth are in the way."
     practiceSteps:
       - "Seated, breathe in for two counts and out for four, three times, stopping if you feel dizzy."
       - "Blow on your palm and make the air feel warm and wide."
@@ -64,15 +64,15 @@ lessons:
       dynamic: mf
   - id: tuba-starting-notes-with-toh
     instrument: tuba
-    title: "Starting notes with ’toh’"
+    title: "Starting notes with ‘toh’"
     level: beginner
     category: technique
     order: 5
     videoPath: tuba/starting-notes-with-toh.mp4
     thumbPath: tuba/starting-notes-with-toh.jpg
-    description: "The tongue releases the air; it does not make the note. Touch its tip behind your top teeth and drop it as you say ’toh’, which leaves plenty of room in your mouth for a deep sound."
+    description: "The tongue releases the air; it does not make the note. Touch its tip behind your top teeth and drop it as you say ‘toh’, which leaves plenty of room in your mouth for a deep sound."
     practiceSteps:
-      - "Whisper four ’toh’ sounds on one unbroken breath."
+      - "Whisper four ‘toh’ sounds on one unbroken breath."
       - "Play four quarter notes on F without letting your jaw chew."
       - "Tongue four notes each on E♭, D, C and low B♭."
   - id: tuba-ode-to-joy-on-five-low-notes
@@ -160,7 +160,7 @@ lessons:
     order: 11
     videoPath: tuba/slurring-between-open-notes.mp4
     thumbPath: tuba/slurring-between-open-notes.jpg
-    description: "Low B♭, F and upper B♭ are all open, and a lip slur joins them without the tongue. Think ’oh’ for the lower note and ’oo’ for the higher one. The air must keep moving through the change."
+    description: "Low B♭, F and upper B♭ are all open, and a lip slur joins them without the tongue. Think ‘oh’ for the lower note and ‘oo’ for the higher one. The air must keep moving through the change."
     practiceSteps:
       - "Slide between a low and a high buzz on the mouthpiece."
       - "Slur from F down to low B♭ and back in slow half notes."
@@ -260,7 +260,7 @@ lessons:
     order: 17
     videoPath: tuba/eighth-notes-that-stay-on-time.mp4
     thumbPath: tuba/eighth-notes-that-stay-on-time.jpg
-    description: "Low notes take a moment to speak, so tuba players easily fall behind. Breathe in time during the beat before you play, and count ’1 and 2 and’ even through long notes. Use a lighter tongue as the notes get quicker."
+    description: "Low notes take a moment to speak, so tuba players easily fall behind. Breathe in time during the beat before you play, and count ‘1 and 2 and’ even through long notes. Use a lighter tongue as the notes get quicker."
     practiceSteps:
       - "Clap eighth notes against a metronome at 60."
       - "Play two eighth notes on each step of B♭ major."
@@ -522,8 +522,8 @@ lessons:
     thumbPath: tuba/soft-entrances-that-speak.jpg
     description: "A quiet note fails when you hold the air back and then push. Breathe in tempo and turn the air straight round, with the lips already close enough to vibrate. Starting without the tongue shows whether the air is doing its job."
     practiceSteps:
-      - "Begin five soft Fs with ’hoh’, removing the mouthpiece from your lips between them."
-      - "Add the lightest ’doh’ to the same start."
+      - "Begin five soft Fs with ‘hoh’, removing the mouthpiece from your lips between them."
+      - "Add the lightest ‘doh’ to the same start."
       - "Count four silent beats and enter on a soft low B♭."
     exercise:
       kind: longTone
@@ -638,31 +638,31 @@ lessons:
     order: 17
     videoPath: tuba/octave-leaps-in-g-major.mp4
     thumbPath: tuba/octave-leaps-in-g-major.jpg
-    description: "Bass lines often jump an octave, and there is no time to reset the mouthpiece. Keep contact with the rim and let the jaw and vowel change, from ’aw’ below to ’oo’ above. Blow into the lower note so that it is not late."
+    description: "Bass lines often jump an octave, and there is no time to reset the mouthpiece. Keep contact with the rim and let the jaw and vowel change, from ‘aw’ below to ‘oo’ above. Blow into the lower note so that it is not late."
     practiceSteps:
       - "Play low G and the G above, both on 1 and 2, in half notes."
       - "Leap the octave on each note from G up to D."
-      - "Play two octaves of G major, with F♯ throughout, on one mouthpiece setting."
+      - "Play G major from low G, with F♯ on 2 and 3, on one mouthpiece setting."
     exercise:
       kind: scale
       key: "G"
       mode: major
-      octaves: 2
+      octaves: 1
       tempo: 72
       noteValue: quarter
   - id: tuba-walking-under-st-louis-blues
     instrument: tuba
-    title: "Walking under St. Louis Blues"
+    title: "Walking under a twelve-bar blues"
     level: intermediate
     category: repertoire
     order: 18
     videoPath: tuba/walking-under-st-louis-blues.mp4
     thumbPath: tuba/walking-under-st-louis-blues.jpg
-    description: "W. C. Handy’s 1914 song is built largely on the twelve-bar blues. A walking bass plays one note on each beat and lands on the root when the chord changes. In B♭, the three roots are B♭, E♭ and F."
+    description: "Many traditional blues songs repeat one pattern of three chords over twelve bars. A walking bass plays one note on each beat and lands on the root when the chord changes. In B♭, the three roots are B♭, E♭ and F."
     practiceSteps:
       - "Play roots for four bars of B♭, two of E♭, two of B♭, two of F and two of B♭."
       - "Walk B♭, D, F, G, then move that shape to E♭ and F."
-      - "Play twelve bars with long ’doom’ notes and a slight lean on beats two and four."
+      - "Play twelve bars with long ‘doom’ notes and a slight lean on beats two and four."
   - id: tuba-reaching-the-top-of-the-staff
     instrument: tuba
     title: "Reaching the top of the staff"
@@ -671,7 +671,7 @@ lessons:
     order: 19
     videoPath: tuba/reaching-the-top-of-the-staff.mp4
     thumbPath: tuba/reaching-the-top-of-the-staff.jpg
-    description: "G (1 and 2), A (2) and B♭ (open) take you just above the bass staff. They need less air than low notes, but it must travel faster. Build them in short visits, and stop if you find yourself pressing or straining."
+    description: "G (1 and 2), A (2) and B♭ (open) take you to the top of the bass staff and just beyond it. They need less air than low notes, but it must travel faster. Build them in short visits, and stop if you find yourself pressing or straining."
     practiceSteps:
       - "Slur from fourth-line F to G and back, then rest."
       - "Add A and B♭ only when G feels easy."
@@ -767,14 +767,14 @@ lessons:
     thumbPath: tuba/wagners-meistersinger-prelude.jpg
     description: "Where Wagner combines his themes, the tuba carries the masters’ march underneath the orchestra. It needs to be broad and clearly spoken without becoming heavy. Keep the eighth notes moving, especially after a long note or a breath."
     practiceSteps:
-      - "Play two octaves of C major with a sustained, marked stroke."
+      - "Play C major from low C with a sustained, marked stroke."
       - "Practise the solo with every long note divided into eighth notes."
       - "Restore the written rhythm and work on the trill separately with quick, even valves."
     exercise:
       kind: scale
       key: "C"
       mode: major
-      octaves: 2
+      octaves: 1
       tempo: 80
       noteValue: quarter
   - id: tuba-pedal-b-flat-and-false-tones
@@ -785,22 +785,22 @@ lessons:
     order: 4
     videoPath: tuba/pedal-b-flat-and-false-tones.mp4
     thumbPath: tuba/pedal-b-flat-and-false-tones.jpg
-    description: "Pedal B♭, an octave under your usual low B♭, is the fundamental of the open tube. Many tubas also give a ’false tone’ near low E♭ with no valves down, and adding valves lowers it. Both need a very loose centre to the lips and unhurried air."
+    description: "Pedal B♭, an octave under your usual low B♭, is the fundamental of the open tube. Many tubas also give a ‘false tone’ near low E♭ with no valves down, and adding valves lowers it. Both need a very loose centre to the lips and unhurried air."
     practiceSteps:
       - "Relax down from open low B♭ and look for the false E♭."
       - "Add valves to descend by half steps, breathing normally between tries."
       - "Try the open pedal for a few seconds, then return to the middle register."
   - id: tuba-double-tonguing-with-doh-goh
     instrument: tuba
-    title: "Double tonguing with ’doh-goh’"
+    title: "Double tonguing with ‘doh-goh’"
     level: advanced
     category: technique
     order: 5
     videoPath: tuba/double-tonguing-with-doh-goh.mp4
     thumbPath: tuba/double-tonguing-with-doh-goh.jpg
-    description: "The back of the tongue can start notes too, which lets you alternate two syllables at speed. On tuba, ’doh-goh’ interrupts the air less than ’tee-kee’. The ’goh’ is weaker at first, so give it most of the practice."
+    description: "The back of the tongue can start notes too, which lets you alternate two syllables at speed. On tuba, ‘doh-goh’ interrupts the air less than ‘tee-kee’. The ‘goh’ is weaker at first, so give it most of the practice."
     practiceSteps:
-      - "Play eight slow Fs using only ’goh’."
+      - "Play eight slow Fs using only ‘goh’."
       - "Alternate the syllables until a recording cannot tell them apart."
       - "Double tongue B♭ major, first with two notes per pitch and then with one."
     exercise:
@@ -885,7 +885,7 @@ lessons:
       kind: scale
       key: "B"
       mode: major
-      octaves: 2
+      octaves: 1
       tempo: 80
       noteValue: eighth
   - id: tuba-a-singing-sound-above-the-staff
@@ -973,7 +973,7 @@ lessons:
     description: "Fast low notes have very few vibrations in which to show their pitch. Playing them shorter only makes more noise, so keep them long and let a precise tongue separate them. The valves must be fully down before each note begins."
     practiceSteps:
       - "Slur from low F up to C and back until every pitch is audible."
-      - "Add a firm ’doh’ without shortening the notes."
+      - "Add a firm ‘doh’ without shortening the notes."
       - "Play the chromatic scale, raising the tempo only after three clear runs."
     exercise:
       kind: scale
@@ -1041,7 +1041,7 @@ lessons:
     order: 18
     videoPath: tuba/bachs-first-cello-suite-sarabande.mp4
     thumbPath: tuba/bachs-first-cello-suite-sarabande.jpg
-    description: "A sarabande is a slow dance in three that often leans on the second beat. This one, in G major, has chords that a tuba must spread from the bottom up. Play it an octave below the cello, and use the harmony to decide where to breathe."
+    description: "A sarabande is a slow dance in three that often leans on the second beat. This one, in G major, has chords that a tuba must spread from the bottom up. Play it an octave below the cello, moving any notes that are too low back up, and use the harmony to decide where to breathe."
     practiceSteps:
       - "Play only the lowest note of each chord to hear the bass line."
       - "Add the chord notes as unhurried grace notes."
@@ -1081,7 +1081,7 @@ lessons:
     order: 20
     videoPath: tuba/triple-tonguing-for-bass-runs.mp4
     thumbPath: tuba/triple-tonguing-for-bass-runs.jpg
-    description: "Fast triplets can be tongued ’doh-doh-goh’ or ’doh-goh-doh’. Choose one and keep it until it is automatic. The usual fault is a small gap after each group, so aim the third note at the next beat."
+    description: "Fast triplets can be tongued ‘doh-doh-goh’ or ‘doh-goh-doh’. Choose one and keep it until it is automatic. The usual fault is a small gap after each group, so aim the third note at the next beat."
     practiceSteps:
       - "Speak continuous triplets with a metronome at 80."
       - "Play one triplet on every note of E♭ major."
