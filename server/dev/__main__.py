@@ -1,51 +1,77 @@
 """`python -m dev`: prepare the database, then run the API, the worker and an SMTP inbox."""
 
+import asyncio
 import logging.config
 import os
 import socket
+from contextlib import suppress
 from typing import Annotated
 
+import anyio
 import typer
 import uvicorn
+from fastapi import FastAPI
 from pydantic import ValidationError
 from redis import RedisError
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from dev.app import create_dev_app, create_dev_services
+from dev.inbox import Inbox, InboxMessage
 from dev.seeding import seed_catalogue
-from dev.settings import DEFAULT_DATABASE_URL, create_dev_settings
+from dev.settings import DEFAULT_DATABASE_URL, DEFAULT_SMTP_PORT, SMTP_HOST, create_dev_settings
 from dev.storage import prepare_database, prepare_redis
 from windway.catalogue.manifest.problems import ManifestError
 from windway.command_support import exit_with_error
 from windway.logs import LOG_CONFIG
 from windway.settings import Settings
+from windway.worker import run_worker
+
+SHUTDOWN_TIMEOUT_SEC = 2
 
 
 def run_dev_server(
     port: int = 8000,
-    smtp_port: int = 1025,
+    smtp_port: int = DEFAULT_SMTP_PORT,
     host: str = "0.0.0.0",
     reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
 ) -> None:
     """Run the development server on the database of DATABASE_URL."""
-    settings = load_dev_settings()
+    settings = load_dev_settings(smtp_port)
     api_socket = open_listener(host, port, "--port")
+    smtp_socket = open_listener(SMTP_HOST, smtp_port, "--smtp-port")
     prepare_storage(settings, should_reset=reset)
 
     logging.config.dictConfig(LOG_CONFIG)
+    logging.getLogger().setLevel(logging.WARNING)
     app = create_dev_app(settings, create_dev_services(settings))
     try:
         seed_catalogue(app.state.context)
     except ManifestError as error:
         exit_with_error(f"The lesson manifests are invalid:\n{error}")
     typer.echo(f"Windway API listening on http://{host}:{port}")
-    uvicorn.Server(uvicorn.Config(app, log_config=None, log_level="warning")).run([api_socket])
+    with suppress(KeyboardInterrupt):
+        asyncio.run(run_services(app, api_socket, smtp_socket))
 
 
-def load_dev_settings() -> Settings:
+async def run_services(app: FastAPI, api_socket: socket.socket, smtp_socket: socket.socket) -> None:
+    """Run everything in this one process, until uvicorn receives SIGINT or SIGTERM."""
+    app.state.inbox = Inbox(on_message=print_code)
+    config = uvicorn.Config(app, log_config=None, timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC)
+    async with await app.state.inbox.start_server(smtp_socket), anyio.create_task_group() as tasks:
+        tasks.start_soon(run_worker, app.state.context)
+        await uvicorn.Server(config).serve([api_socket])
+        tasks.cancel_scope.cancel()
+
+
+def print_code(message: InboxMessage) -> None:
+    typer.echo(f"Sign-in code for {message.email}: {message.code}")
+
+
+def load_dev_settings(smtp_port: int) -> Settings:
+    database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
     try:
-        return create_dev_settings(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+        return create_dev_settings(database_url, smtp_port=smtp_port)
     except ValidationError as error:
         first_error = error.errors()[0]
         exit_with_error(f"{str(first_error['loc'][0]).upper()}: {first_error['msg']}")
@@ -55,10 +81,13 @@ def load_dev_settings() -> Settings:
 
 def open_listener(host: str, port: int, option_name: str) -> socket.socket:
     try:
-        return socket.create_server((host, port))
+        listener = socket.create_server((host, port))
     except OSError as error:
         reason = os.strerror(error.errno) if error.errno else error
         exit_with_error(f"Cannot listen on {host}:{port} ({reason}); change {option_name}.")
+    # Accepted connections inherit this; without it each response waits for a delayed ACK.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    return listener
 
 
 def prepare_storage(settings: Settings, *, should_reset: bool) -> None:

@@ -6,12 +6,19 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.billing import router as billing_router
+from dev.identity import LocalIdentityServer, generate_signing_key
+from dev.inbox import router as inbox_router
+from dev.logins import router as logins_router
 from dev.sample_media.storage import SampleMediaStorage
 from windway.app import create_app
 from windway.services import Services, create_services
 from windway.settings import Settings
 
-DEV_ROUTERS = (billing_router,)
+DEV_ROUTERS = (
+    billing_router,
+    inbox_router,
+    logins_router,
+)
 
 
 def create_dev_services(settings: Settings) -> Services:
@@ -22,7 +29,10 @@ def create_dev_services(settings: Settings) -> Services:
 
 
 def create_dev_app(settings: Settings, services: Services) -> FastAPI:
-    app = create_app(settings, services)
+    identity_server = LocalIdentityServer(services.clock, generate_signing_key())
+    providers = identity_server.create_providers()
+    app = create_app(settings, replace(services, identity_providers=providers))
+    app.state.identity_server = identity_server
     for router in DEV_ROUTERS:
         app.include_router(router)
     # The browser preview is served from another port. The app on a phone needs no CORS.

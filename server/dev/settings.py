@@ -12,6 +12,8 @@ SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 CONTENT_DIRECTORY = SERVER_DIRECTORY.parent / "content"
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/windway_dev"
 DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
+SMTP_HOST = "127.0.0.1"
+DEFAULT_SMTP_PORT = 1025
 UNLIMITED_RATE = "1000000/minute"
 
 
@@ -27,6 +29,14 @@ def create_dev_settings(database_url: str, **overrides: Any) -> Settings:
         "redis_url": os.environ.get("REDIS_URL") or DEFAULT_REDIS_URL,
         # One prefix per database lets development, e2e and pytest share a Redis server.
         "redis_prefix": f"windway:{database_name}",
+        "smtp_host": SMTP_HOST,
+        "smtp_port": DEFAULT_SMTP_PORT,
+        "smtp_security": "none",
+        "smtp_username": None,
+        "mail_from": "Windway <sign-in@example.com>",
         "guest_rate_per_client": UNLIMITED_RATE,
+        "code_rate_per_client": UNLIMITED_RATE,
+        "sign_in_rate_per_client": UNLIMITED_RATE,
+        "code_rate_per_email": UNLIMITED_RATE,
     }
     return Settings(**(values | overrides))

@@ -11,6 +11,7 @@ from dev.app import create_dev_services
 from dev.settings import create_dev_settings
 from dev.storage import prepare_database, prepare_redis
 from tests.support import ManualClock, Player
+from windway.accounts.linking import complete_sign_in, ensure_account
 from windway.app import create_app
 from windway.database import create_database_engine
 from windway.entitlements.service import grant_entitlement
@@ -79,3 +80,21 @@ def premium_guest(client, context):
     player = Player.from_response(client.post("/auth/guest"))
     grant_entitlement(context, player.account_id, "premium_monthly", expires_at=None)
     return player
+
+
+@pytest.fixture
+def sign_in(context):
+    """Return a function that signs a new device in to the account of an email address."""
+
+    def sign_in_device(email="player@example.com"):
+        with context.database() as session:
+            account_id = ensure_account(context, session, email)
+            result = complete_sign_in(context, session, account_id, guest_id=None)
+        return Player(account_id=account_id, token=result.token)
+
+    return sign_in_device
+
+
+@pytest.fixture
+def player(sign_in):
+    return sign_in()

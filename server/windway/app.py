@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import anyio
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
@@ -13,13 +14,18 @@ from windway.body_limit import BodyLimitMiddleware
 from windway.catalogue.media.router import router as media_router
 from windway.catalogue.publishing.router import router as publishing_router
 from windway.catalogue.router import router as catalogue_router
-from windway.context import create_context
+from windway.context import Context, create_context
+from windway.email_sign_in.router import router as email_sign_in_router
 from windway.entitlements.router import router as entitlements_router
 from windway.error_handlers import add_error_handlers
 from windway.errors import ErrorBody
 from windway.health.router import router as health_router
+from windway.live.hub import EventHub
+from windway.live.router import router as live_router
+from windway.oauth.router import router as oauth_router
 from windway.services import Services, create_services
 from windway.settings import Settings
+from windway.sync.router import router as sync_router
 
 GZIP_LEVEL = 4
 
@@ -29,7 +35,11 @@ ROUTERS = (
     media_router,
     publishing_router,
     accounts_router,
+    email_sign_in_router,
+    oauth_router,
     entitlements_router,
+    sync_router,
+    live_router,
 )
 
 
@@ -70,5 +80,11 @@ def create_api() -> FastAPI:
 
 @asynccontextmanager
 async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    app.state.context.close()
+    context: Context = app.state.context
+    app.state.event_hub = EventHub(context)
+    async with anyio.create_task_group() as task_group:
+        task_group.start_soon(app.state.event_hub.run)
+        yield
+        task_group.cancel_scope.cancel()
+    await context.async_redis.connection_pool.disconnect()
+    context.close()

@@ -1,6 +1,8 @@
 """The `windway` command."""
 
+import asyncio
 import json
+import logging.config
 from pathlib import Path
 from typing import Annotated
 
@@ -11,8 +13,10 @@ from windway.app import create_api
 from windway.catalogue.commands import publish_manifests
 from windway.command_support import exit_with_error, load_settings, open_context
 from windway.entitlements.commands import grant_premium, revoke_premium
+from windway.live.router import MAX_MESSAGE_BYTES
 from windway.logs import LOG_CONFIG
 from windway.migrations import upgrade_database
+from windway.worker import run_worker
 
 app = typer.Typer(
     help="Run and administer the Windway server. Settings come from environment variables.",
@@ -48,7 +52,16 @@ def serve_api(
         port=port,
         workers=workers,
         log_config=LOG_CONFIG,
+        ws_max_size=MAX_MESSAGE_BYTES,
     )
+
+
+@app.command("worker")
+def start_worker() -> None:
+    """Run the background jobs: sign-in mail, Apple revocations and the hourly purge."""
+    logging.config.dictConfig(LOG_CONFIG)
+    with open_context() as context:
+        asyncio.run(run_worker(context))
 
 
 @app.command("openapi")

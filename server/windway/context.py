@@ -3,9 +3,11 @@
 from dataclasses import dataclass
 from typing import Annotated
 
+from arq import ArqRedis
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from redis import Redis
+from redis.asyncio import ConnectionPool
 from sqlalchemy import Engine
 
 from windway.catalogue.cache import CatalogueCache
@@ -24,6 +26,7 @@ class Context:
     engine: Engine
     database: Database
     redis: Redis
+    async_redis: ArqRedis
     rate_limiter: RateLimiter
     catalogue_cache: CatalogueCache
 
@@ -47,9 +50,19 @@ def create_context(settings: Settings, services: Services) -> Context:
         engine=engine,
         database=database,
         redis=redis,
+        async_redis=create_async_redis(settings),
         rate_limiter=RateLimiter(redis, settings.redis_prefix),
         catalogue_cache=CatalogueCache(database, services.clock),
     )
+
+
+def create_async_redis(settings: Settings) -> ArqRedis:
+    pool = ConnectionPool.from_url(
+        settings.redis_url,
+        socket_connect_timeout=REDIS_TIMEOUT_SEC,
+        socket_timeout=REDIS_TIMEOUT_SEC,
+    )
+    return ArqRedis(pool, default_queue_name=f"{settings.redis_prefix}:jobs")
 
 
 # Asynchronous, because FastAPI would run a synchronous dependency in the thread pool.

@@ -22,10 +22,10 @@ class RateLimiter:
 
     def count_request(self, rate: str, *key_parts: str) -> None:
         """Raise RateLimitedError when the counter named by `key_parts` exceeds `rate`."""
-        limit = limits.parse(rate)
-        if not self._strategy.hit(limit, *key_parts):
-            reset_time = self._strategy.get_window_stats(limit, *key_parts).reset_time
-            raise RateLimitedError(retry_after_sec=max(1, math.ceil(reset_time - time.time())))
+        for limit in limits.parse_many(rate):
+            if not self._strategy.hit(limit, *key_parts):
+                reset_time = self._strategy.get_window_stats(limit, *key_parts).reset_time
+                raise RateLimitedError(retry_after_sec=max(1, math.ceil(reset_time - time.time())))
 
 
 async def get_client_address(request: Request) -> str:

@@ -1,8 +1,10 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, SecretStr
+import limits
+from pydantic import AfterValidator, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 PACKAGED_CONTENT_DIRECTORY = Path(__file__).parent / "content"
@@ -14,6 +16,15 @@ DEFAULT_CONTENT_DIRECTORY = (
 )
 MIN_SECRET_KEY_LENGTH = 32
 MIN_EDITOR_KEY_LENGTH = 24
+
+
+def validate_rate(rate: str) -> str:
+    limits.parse_many(rate)
+    return rate
+
+
+# The notation of the `limits` package, such as "5/hour;15/day".
+Rate = Annotated[str, AfterValidator(validate_rate)]
 
 
 class Settings(BaseSettings):
@@ -32,5 +43,37 @@ class Settings(BaseSettings):
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     redis_prefix: str = "windway"
 
-    # Rates use the notation of the `limits` package. A client is one IP address.
-    guest_rate_per_client: str = "60/hour"
+    smtp_host: str
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str = Field(pattern="@")
+
+    # A provider without a client id is disabled.
+    google_client_id: str = ""
+    apple_client_id: str = ""
+    apple_team_id: str = ""
+    apple_key_id: str = ""
+    apple_private_key: SecretStr = SecretStr("")
+
+    # A client is one IP address, which a whole school band may share.
+    guest_rate_per_client: Rate = "120/hour"
+    code_rate_per_client: Rate = "120/hour"
+    sign_in_rate_per_client: Rate = "300/hour"
+    code_rate_per_email: Rate = "5/hour;15/day"
+
+    @model_validator(mode="after")
+    def validate_apple_settings(self) -> Self:
+        values = (
+            self.apple_client_id,
+            self.apple_team_id,
+            self.apple_key_id,
+            self.apple_private_key.get_secret_value(),
+        )
+        if any(values) and not all(values):
+            raise ValueError(
+                "set all or none of APPLE_CLIENT_ID, APPLE_TEAM_ID, APPLE_KEY_ID "
+                "and APPLE_PRIVATE_KEY"
+            )
+        return self

@@ -8,7 +8,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from windway.accounts.tokens import Caller, authenticate_token
 from windway.context import ContextDep
-from windway.errors import InvalidTokenError, PremiumRequiredError
+from windway.errors import AccountDeletedError, InvalidTokenError, PremiumRequiredError
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -41,3 +41,15 @@ async def require_premium(caller: RequiredCaller) -> Caller:
 
 
 PremiumCaller = Annotated[Caller, Depends(require_premium)]
+
+
+async def find_linking_guest_id(context: ContextDep, credentials: BearerCredentials) -> str | None:
+    """Return the guest that is signing in. Any other token is ignored, so it cannot block that."""
+    try:
+        caller = await find_caller(context, credentials)
+    except (InvalidTokenError, AccountDeletedError):
+        return None
+    return caller.account_id if caller is not None and caller.is_guest else None
+
+
+LinkingGuestId = Annotated[str | None, Depends(find_linking_guest_id)]

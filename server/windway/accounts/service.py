@@ -2,9 +2,9 @@ from sqlmodel import Session, col, delete, select
 
 from windway.accounts.models import Account, DeviceSession
 from windway.accounts.schemas import SignInResult
-from windway.accounts.tokens import start_device_session
+from windway.accounts.tokens import Caller, create_refusal, start_device_session
 from windway.context import Context
-from windway.errors import InvalidTokenError
+from windway.live.events import publish_event
 
 
 def create_guest(context: Context) -> SignInResult:
@@ -21,10 +21,11 @@ def lock_account(session: Session, account_id: str) -> Account:
         select(Account).where(Account.id == account_id).with_for_update()
     ).first()
     if account is None:
-        raise InvalidTokenError("The account was removed during the request.")
+        raise create_refusal(session, account_id)
     return account
 
 
-def end_device_session(context: Context, device_session_id: str) -> None:
+def end_device_session(context: Context, caller: Caller) -> None:
     with context.database.begin() as session:
-        session.exec(delete(DeviceSession).where(col(DeviceSession.id) == device_session_id))
+        session.exec(delete(DeviceSession).where(col(DeviceSession.id) == caller.device_session_id))
+    publish_event(context, caller.account_id, "session")

@@ -10,7 +10,7 @@ from windway.accounts.models import Account, DeletedAccount, DeviceSession
 from windway.accounts.schemas import AccountSummary, SignInResult
 from windway.context import Context
 from windway.entitlements.models import Entitlement
-from windway.errors import AccountDeletedError, InvalidTokenError
+from windway.errors import AccountDeletedError, ApiError, InvalidTokenError
 from windway.signing import derive_key
 
 TOKEN_ALGORITHM = "HS256"
@@ -55,8 +55,7 @@ def authenticate_token(context: Context, token: str) -> Caller:
             .where(DeviceSession.id == device_session_id)
         ).first()
         if row is None:
-            is_deleted = session.get(DeletedAccount, account_id) is not None
-            raise AccountDeletedError if is_deleted else InvalidTokenError
+            raise create_refusal(session, account_id)
 
         expires_at, is_guest, entitlement = row
         is_premium = entitlement is not None and entitlement.is_active_at(now)
@@ -76,6 +75,12 @@ def authenticate_token(context: Context, token: str) -> Caller:
         is_guest=is_guest,
         is_premium=is_premium,
     )
+
+
+def create_refusal(session: Session, account_id: str) -> ApiError:
+    """Return the error for a token whose session or account no longer exists."""
+    is_deleted = session.get(DeletedAccount, account_id) is not None
+    return AccountDeletedError() if is_deleted else InvalidTokenError()
 
 
 def decode_token(context: Context, token: str) -> tuple[str, str]:

@@ -6,6 +6,7 @@ from typing import Annotated
 import typer
 from sqlmodel import select
 
+from windway.accounts.emails import normalize_email
 from windway.accounts.models import Account
 from windway.command_support import exit_with_error, open_context
 from windway.context import Context
@@ -38,8 +39,11 @@ def revoke_premium(email: str) -> None:
 
 
 def get_account_id(context: Context, email: str) -> str:
+    try:
+        query = select(Account.id).where(Account.email == normalize_email(email))
+    except ValueError as error:
+        exit_with_error(f"{email} is not an email address: {error}")
     with context.database() as session:
-        query = select(Account.id).where(Account.email == email.strip().lower())
         account_id = session.exec(query).first()
     if account_id is None:
         exit_with_error(f"No account has the email address {email}; the player must sign in first.")

@@ -20,3 +20,6 @@ class Entitlement(SQLModel, table=True):
 
     def is_active_at(self, time: datetime) -> bool:
         return self.expires_at is None or time < self.expires_at
+
+    def outlasts(self, other: "Entitlement") -> bool:
+        return other.expires_at is not None and self.is_active_at(other.expires_at)

@@ -6,6 +6,7 @@ from windway.accounts.service import lock_account
 from windway.context import Context
 from windway.entitlements import schemas
 from windway.entitlements.models import Entitlement
+from windway.live.events import publish_event
 
 
 def get_entitlement(context: Context, account_id: str) -> schemas.Entitlement:
@@ -31,8 +32,10 @@ def grant_entitlement(
         session.merge(
             Entitlement(account_id=account_id, product_id=product_id, expires_at=expires_at)
         )
+    publish_event(context, account_id, "entitlement")
 
 
 def revoke_entitlement(context: Context, account_id: str) -> None:
     with context.database.begin() as session:
         session.exec(delete(Entitlement).where(col(Entitlement.account_id) == account_id))
+    publish_event(context, account_id, "entitlement")

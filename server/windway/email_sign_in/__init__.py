@@ -1,0 +1,1 @@
+"""Sign-in with a one-time code sent by email."""

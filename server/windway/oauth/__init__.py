@@ -1,0 +1,1 @@
+"""Sign-in with an Apple or Google ID token."""

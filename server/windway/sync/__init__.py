@@ -1,0 +1,1 @@
+"""Push and pull of the practice data that devices keep."""
