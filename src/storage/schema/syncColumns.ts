@@ -1,0 +1,12 @@
+import { integer, text } from "drizzle-orm/sqlite-core";
+
+/** Columns of every table whose rows are synced. */
+export const syncColumns = {
+  accountId: text().notNull(),
+  updatedAt: text().notNull(),
+  /** True from a local change until the server has acknowledged it. */
+  isPending: integer({ mode: "boolean" }).notNull(),
+};
+
+/** A row with `deletedAt` is a tombstone: hidden from the player, and kept for sync. */
+export const tombstoneColumns = { deletedAt: text() };
