@@ -1,8 +1,3 @@
-const shared = {
-  roots: ["<rootDir>/src", "<rootDir>/dev"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-};
-
 const UNTRANSPILED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
@@ -10,18 +5,26 @@ const UNTRANSPILED_PACKAGES = [
   "expo",
   "@expo",
   "lucide-react-native",
+  "react-error-boundary",
+  "standard-navigation",
   "vexflow",
   "d3-",
   "internmap",
 ];
-const transformIgnorePatterns = [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`];
+
+const shared = {
+  roots: ["<rootDir>/src", "<rootDir>/dev"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
+};
 
 const createPlatformProject = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["**/*.test.tsx", "**/*.native.test.ts"],
-  transformIgnorePatterns,
+  transform: { "\\.mjs$": "babel-jest" },
+  setupFilesAfterEnv: ["<rootDir>/src/testing/setupNative.ts"],
 });
 
 module.exports = {
@@ -32,7 +35,6 @@ module.exports = {
       displayName: "logic",
       testEnvironment: "node",
       testMatch: ["**/*.test.ts", "!**/*.native.test.ts"],
-      transformIgnorePatterns,
     },
     createPlatformProject("ios"),
     createPlatformProject("android"),

@@ -1,0 +1,33 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import type { Adapters } from "@/src/services/appServices";
+import { secureTokenStore } from "@/src/services/auth/secureTokenStore";
+import { systemClock } from "@/src/services/clock";
+import { createNetInfoNetworkStatus } from "@/src/services/netInfoNetworkStatus";
+import { openExpoSqliteConnection } from "@/src/storage/expoSqliteConnection";
+
+import { createDevAudioServices } from "./audio";
+import { createFakeBilling } from "./billing.fake";
+import { browserNetworkStatus } from "./browser/browserNetworkStatus";
+import { browserTokenStore } from "./browser/browserTokenStore";
+
+const isBrowser = Platform.OS === "web";
+
+/** The server runs on the computer that serves the bundle. */
+function getApiBaseUrl(): string {
+  const bundleUrl = isBrowser ? location.href : `http://${Constants.expoConfig?.hostUri}`;
+  return `http://${new URL(bundleUrl).hostname}:${Constants.expoConfig?.extra?.apiPort}`;
+}
+
+export function createDevAdapters(): Adapters {
+  return {
+    ...createDevAudioServices(),
+    apiBaseUrl: getApiBaseUrl(),
+    clock: systemClock,
+    networkStatus: isBrowser ? browserNetworkStatus : createNetInfoNetworkStatus(),
+    tokenStore: isBrowser ? browserTokenStore : secureTokenStore,
+    openConnection: openExpoSqliteConnection,
+    createBilling: createFakeBilling,
+  };
+}

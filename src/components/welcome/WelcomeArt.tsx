@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+
+import { InstrumentArt } from "@/src/components/ui/InstrumentArt";
+import { StaffLines } from "@/src/components/ui/StaffLines";
+import instrumentColors from "@/src/theme/instrumentColors.json";
+import { brandColors } from "@/src/theme/palette";
+import { spacing } from "@/src/theme/tokens";
+
+/** Each instrument sits on the flowing lines, as a note sits on a staff. */
+const INSTRUMENT_POSITIONS = [
+  { instrument: "saxophone", size: 92, position: { left: "9%", top: 46 } },
+  { instrument: "horn", size: 92, position: { left: "39%", top: 88 } },
+  { instrument: "trumpet", size: 104, position: { left: "66%", top: 0 } },
+] as const;
+
+export function WelcomeArt() {
+  return (
+    <View style={styles.frame}>
+      <View style={styles.art}>
+        <StaffLines color={brandColors.text} opacity={0.35} style={styles.lines} />
+        {INSTRUMENT_POSITIONS.map(({ instrument, size, position }) => (
+          <InstrumentArt
+            key={instrument}
+            instrument={instrument}
+            size={size}
+            color={instrumentColors[instrument].accentSoft}
+            style={[styles.instrument, position]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexGrow: 1,
+    justifyContent: "center",
+    marginHorizontal: -spacing.gutter,
+    paddingTop: spacing.lg,
+  },
+  art: { height: 220 },
+  lines: { top: 20, height: 200 },
+  instrument: { position: "absolute" },
+});

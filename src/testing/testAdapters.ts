@@ -1,0 +1,48 @@
+import type { Adapters } from "@/src/services/appServices";
+import type { Playback } from "@/src/services/audio/types";
+import type { TokenStore } from "@/src/services/auth/tokenStore";
+import { createServerBilling } from "@/src/services/billing/serverBilling";
+
+import { NOW } from "./fixtures";
+import { openSqlJsConnection } from "./sqlJsConnection";
+
+export function createMemoryTokenStore(): TokenStore {
+  let storedToken: string | null = null;
+  return {
+    read: async () => storedToken,
+    write: async (token) => void (storedToken = token),
+  };
+}
+
+async function playSilently(): Promise<Playback> {
+  return { startedAtMs: Date.now(), finished: Promise.resolve(), stop: () => undefined };
+}
+
+/** Adapters over one in-memory database, with a fixed clock and no sound. */
+export async function createTestAdapters(overrides: Partial<Adapters> = {}): Promise<Adapters> {
+  const connection = await openSqlJsConnection();
+  return {
+    apiBaseUrl: "http://localhost",
+    clock: { getNow: () => NOW },
+    networkStatus: {
+      subscribe(listener) {
+        listener(true);
+        return () => undefined;
+      },
+    },
+    tokenStore: createMemoryTokenStore(),
+    microphone: {
+      requestPermission: async () => true,
+      start: async () => ({ stop: async () => undefined }),
+    },
+    audioOutput: { playClip: playSilently, playFile: playSilently },
+    recordingFiles: {
+      save: async (attemptId) => `${attemptId}.wav`,
+      findUri: () => null,
+      delete: async () => undefined,
+    },
+    openConnection: async () => connection,
+    createBilling: createServerBilling,
+    ...overrides,
+  };
+}
