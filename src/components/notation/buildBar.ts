@@ -9,6 +9,8 @@ const NOTE_WIDTHS: Record<number, number> = { 0.5: 22, 1: 25, 2: 34, 4: 40 };
 const ACCIDENTAL_WIDTH = 11;
 const BAR_PADDING = 18;
 const BEATS_PER_BEAM = 2;
+/** VexFlow's default of 20 takes a quarter of the layout time and looks no different. */
+const BEAM_SLOPE_ITERATIONS = 4;
 
 export type Bar = {
   phraseNotes: PhraseNote[];
@@ -38,7 +40,13 @@ function buildBeams(phraseNotes: PhraseNote[], staveNotes: StaveNote[]): Beam[] 
     if (isEighth) groups[groups.length - 1].push(staveNotes[index]);
     elapsedBeats += beats;
   });
-  return groups.filter((group) => group.length > 1).map((group) => new Beam(group, true));
+  return groups
+    .filter((group) => group.length > 1)
+    .map((group) => {
+      const beam = new Beam(group, true);
+      beam.renderOptions.slopeIterations = BEAM_SLOPE_ITERATIONS;
+      return beam;
+    });
 }
 
 /** Creates one bar's VexFlow objects, with the accidentals that its key signature calls for. */

@@ -65,6 +65,13 @@ export function formatExerciseTitle(exercise: ExercisePreset): string {
     : `Long tone on ${formatNoteName(exercise.note)}`;
 }
 
+/** "C major · 80 BPM", "G4 · 8 s". */
+export function formatExerciseSummary(exercise: ExercisePreset): string {
+  return exercise.kind === "scale"
+    ? `${formatScaleName(exercise)} · ${exercise.tempo} BPM`
+    : `${formatNoteName(exercise.note)} · ${exercise.durationSec} s`;
+}
+
 /** "1 octave · quarters · 80 BPM", "8 s · mf". */
 export function formatExerciseSettings(exercise: ExercisePreset): string {
   if (exercise.kind === "longTone") return `${exercise.durationSec} s · ${exercise.dynamic}`;

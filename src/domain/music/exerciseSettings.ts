@@ -4,9 +4,9 @@ import {
   type ScaleExercise,
   type ScalePreset,
 } from "./exercise";
-import { getTransposition, type MidiRange, type Transposition } from "./instruments";
+import { getTransposition, isInRange, type MidiRange, type Transposition } from "./instruments";
 import { formatNoteName, getChroma, getMidi, getNoteName, SEMITONES_PER_OCTAVE } from "./notes";
-import { findDefaultStartNote, getRangeFit, getScaleRange } from "./ranges";
+import { findDefaultStartNote, getRangeFit, getScaleRange, OCTAVE_NUMBERS } from "./ranges";
 import { getScaleKey } from "./scales";
 
 const CONCERT_B_FLAT_CHROMA = 10;
@@ -64,6 +64,23 @@ export function updateScale(
     ? scale.startNote.replace(scale.key, key)
     : findDefaultStartNote(scale.transposition, key, updated.octaves);
   return { ...updated, key, startNote };
+}
+
+/** Every note of a pitch class inside the full range, lowest first. */
+export function listOctavesInRange(transposition: Transposition, pitchClass: string): string[] {
+  const { fullRange } = getTransposition(transposition);
+  return OCTAVE_NUMBERS.map((octaveNumber) => `${pitchClass}${octaveNumber}`).filter((name) =>
+    isInRange(getMidi(name), fullRange),
+  );
+}
+
+/** Moves a long tone to the nearest playable note of `pitchClass`. */
+export function moveToPitchClass(longTone: LongToneExercise, pitchClass: string): LongToneExercise {
+  const getDistance = (name: string): number => Math.abs(getMidi(name) - getMidi(longTone.note));
+  const note = listOctavesInRange(longTone.transposition, pitchClass).reduce((nearest, name) =>
+    getDistance(name) < getDistance(nearest) ? name : nearest,
+  );
+  return { ...longTone, note };
 }
 
 /** The sounding key of a scale ("Bb"), or the sounding note of a long tone ("F4"). */

@@ -61,7 +61,7 @@ export const LEVELS = ["beginner", "intermediate", "advanced"] as const;
 export type Level = (typeof LEVELS)[number];
 
 export const INSTRUMENTS = content.instruments as readonly InstrumentRow[];
-export const TRANSPOSITIONS = content.transpositions as readonly TranspositionRow[];
+export const TRANSPOSITIONS = content.transpositions as TranspositionRow[];
 
 export function getInstrument(id: Instrument): InstrumentRow {
   const row = INSTRUMENTS.find((instrument) => instrument.id === id);

@@ -3,7 +3,7 @@ import { Note } from "tonal";
 export const SEMITONES_PER_OCTAVE = 12;
 
 /** The spelling that band parts use for a pitch class outside any key, indexed from C. */
-const COMMON_SPELLINGS = ["C", "C#", "D", "Eb", "E", "F", "F#", "G", "Ab", "A", "Bb", "B"];
+export const COMMON_SPELLINGS = ["C", "C#", "D", "Eb", "E", "F", "F#", "G", "Ab", "A", "Bb", "B"];
 
 const ACCIDENTALS: Record<string, { symbol: string; spoken: string }> = {
   "": { symbol: "", spoken: "" },

@@ -6,7 +6,7 @@ import type { OctaveCount } from "./scales";
 export type RangeFit = "standard" | "full" | "unplayable";
 
 const FIT_ORDER: readonly RangeFit[] = ["standard", "full", "unplayable"];
-const OCTAVE_NUMBERS = [0, 1, 2, 3, 4, 5, 6];
+export const OCTAVE_NUMBERS = [0, 1, 2, 3, 4, 5, 6, 7];
 
 function containsRange(outer: MidiRange, inner: MidiRange): boolean {
   return inner[0] >= outer[0] && inner[1] <= outer[1];

@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import { format } from "date-fns/format";
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/src/components/ui/Card";
+import { ListRow } from "@/src/components/ui/ListRow";
+import { ProgressRing } from "@/src/components/ui/ProgressRing";
+import { Text } from "@/src/components/ui/Text";
+import { formatExerciseSettings, formatExerciseTitle } from "@/src/domain/music/exercise";
+import { useRecentAttempts } from "@/src/hooks/useAttempts";
+import { spacing } from "@/src/theme/tokens";
+
+const ATTEMPT_COUNT = 3;
+
+/** Shows nothing until there is a score. */
+export function RecentScores() {
+  const navigation = useNavigation();
+  const { data: attempts = [] } = useRecentAttempts(ATTEMPT_COUNT);
+  if (attempts.length === 0) return null;
+  return (
+    <>
+      <Text role="heading" variant="section" style={styles.heading}>
+        Recent takes
+      </Text>
+      <Card isFlush>
+        {attempts.map(({ id, exercise, overall, recordedAt }) => (
+          <ListRow
+            key={id}
+            title={formatExerciseTitle(exercise)}
+            subtitle={`${format(recordedAt, "d MMM")} · ${exercise.kind === "scale" ? `${exercise.tempo} BPM` : formatExerciseSettings(exercise)}`}
+            aria-label={`${formatExerciseTitle(exercise)}, scored ${overall} on ${format(recordedAt, "d MMMM")}`}
+            leading={
+              <ProgressRing fraction={overall / 100} size={42} strokeWidth={4}>
+                <Text variant="smallBold" allowFontScaling={false}>
+                  {overall}
+                </Text>
+              </ProgressRing>
+            }
+            onPress={() => navigation.navigate("Result", { attemptId: id })}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.sm },
+});

@@ -1,0 +1,76 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Target from "lucide-react-native/icons/target";
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/src/components/ui/Card";
+import { Icon } from "@/src/components/ui/Icon";
+import { Row } from "@/src/components/ui/Row";
+import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { formatChallenge, type Goal } from "@/src/domain/feedback/goal";
+import type { Exercise } from "@/src/domain/music/exercise";
+import { createDefaultLongTone } from "@/src/domain/music/exerciseSettings";
+import { formatNoteName } from "@/src/domain/music/notes";
+import { useOpenExercise } from "@/src/hooks/useOpenExercise";
+import { radii, spacing } from "@/src/theme/tokens";
+import { useTheme } from "@/src/theme/useTheme";
+
+function GoalAction({ label, onPress }: { label: string; onPress: () => void }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable onPress={onPress} style={[styles.action, { backgroundColor: colors.surface }]}>
+      <Text variant="bodyBold" color="accent" style={styles.actionLabel}>
+        {label}
+      </Text>
+      <Icon source={ChevronRight} color="accent" />
+    </Touchable>
+  );
+}
+
+type Props = { goal: Goal; exercise: Exercise; onRecord: (exercise: Exercise) => void };
+
+export function GoalCard({ goal, exercise, onRecord }: Props) {
+  const openExercise = useOpenExercise();
+  const { headline, finding, fix, worstNote, challenge } = goal;
+  return (
+    <Card testID="next-goal" background="accentSoft" style={styles.card}>
+      <Row gap="sm">
+        <Icon source={Target} color="accent" size={16} />
+        <Text variant="overline" color="accent">
+          Next goal
+        </Text>
+      </Row>
+      <Text role="heading" variant="section" color="onAccentSoft">
+        {headline}
+      </Text>
+      <Text color="onAccentSoft">{`${finding} ${fix}`.trim()}</Text>
+      {challenge && (
+        <GoalAction
+          label={`Try it at ${formatChallenge(challenge)}`}
+          onPress={() => onRecord(challenge)}
+        />
+      )}
+      {exercise.kind === "scale" && worstNote && (
+        <GoalAction
+          label={`Practise ${formatNoteName(worstNote.name)} as a long tone`}
+          onPress={() =>
+            openExercise({ ...createDefaultLongTone(exercise.transposition), note: worstNote.name })
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.small,
+  },
+  actionLabel: { flex: 1 },
+});
