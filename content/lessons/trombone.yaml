@@ -581,14 +581,14 @@ lessons:
       - "Sing a scale on ‘doo-dah’ with a click on beats two and four."
       - "Play B♭ major in swing, keeping every note connected."
       - "Invent two-bar phrases on B♭, D♭, E♭, F and A♭ that end with ‘daht’."
-  - id: trombone-ragtime-slides-in-tiger-rag
+  - id: trombone-ragtime-slides-in-bill-bailey
     instrument: trombone
     title: "Ragtime slides in Bill Bailey"
     level: intermediate
     category: repertoire
     order: 15
-    videoPath: trombone/ragtime-slides-in-tiger-rag.mp4
-    thumbPath: trombone/ragtime-slides-in-tiger-rag.jpg
+    videoPath: trombone/ragtime-slides-in-bill-bailey.mp4
+    thumbPath: trombone/ragtime-slides-in-bill-bailey.jpg
     description: "Hughie Cannon’s ragtime song Bill Bailey, from 1902, leaves gaps that invite a trombone’s roar. A true glissando must stay on one partial, so it can span no more than first to seventh position. Plan the starting position first, and spread the slide movement across the whole note."
     practiceSteps:
       - "Glide from F in sixth up to B♭ in first without a break."

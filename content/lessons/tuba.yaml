@@ -650,14 +650,14 @@ lessons:
       octaves: 1
       tempo: 72
       noteValue: quarter
-  - id: tuba-walking-under-st-louis-blues
+  - id: tuba-walking-under-a-twelve-bar-blues
     instrument: tuba
     title: "Walking under a twelve-bar blues"
     level: intermediate
     category: repertoire
     order: 18
-    videoPath: tuba/walking-under-st-louis-blues.mp4
-    thumbPath: tuba/walking-under-st-louis-blues.jpg
+    videoPath: tuba/walking-under-a-twelve-bar-blues.mp4
+    thumbPath: tuba/walking-under-a-twelve-bar-blues.jpg
     description: "Many traditional blues songs repeat one pattern of three chords over twelve bars. A walking bass plays one note on each beat and lands on the root when the chord changes. In B♭, the three roots are B♭, E♭ and F."
     practiceSteps:
       - "Play roots for four bars of B♭, two of E♭, two of B♭, two of F and two of B♭."
