@@ -22,14 +22,14 @@ def render_video(lesson: AuthoredLesson, instruments: InstrumentTable, output_pa
 
     with av.open(output_path, "w", format="mp4", options={"movflags": "+faststart"}) as container:
         video = container.add_stream("h264", rate=FRAME_RATE, options=H264_OPTIONS)
-        video.width, video.height, video.pix_fmt = WIDTH_PX, HEIGHT_PX, PIXEL_FORMAT
+        video.cctx.width, video.cctx.height, video.cctx.pix_fmt = WIDTH_PX, HEIGHT_PX, PIXEL_FORMAT
         # Without these tags players guess the colour space, and the accent differs from the app's.
-        video.codec_context.colorspace = Colorspace.ITU709
-        video.codec_context.color_range = ColorRange.MPEG
-        video.codec_context.color_primaries = ColorPrimaries.BT709
-        video.codec_context.color_trc = ColorTrc.IEC61966_2_1
+        video.cctx.colorspace = Colorspace.ITU709
+        video.cctx.color_range = ColorRange.MPEG
+        video.cctx.color_primaries = ColorPrimaries.BT709
+        video.cctx.color_trc = ColorTrc.IEC61966_2_1
         audio = container.add_stream("aac", rate=SAMPLE_RATE_HZ, options=AAC_OPTIONS)
-        audio.layout = "mono"
+        audio.cctx.layout = "mono"
 
         previous_image = None
         for frame_index, image in enumerate(render_frames(lesson, script)):

@@ -1,13 +1,10 @@
 """Conditional and compressed responses from an encoded catalogue."""
 
-import re
 from http import HTTPStatus
 
 from fastapi import Response
 
 from windway.catalogue.snapshot import EncodedCatalogue
-
-_GZIP_ACCEPTED = re.compile(r"\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))", re.IGNORECASE)
 
 
 def create_catalogue_response(
@@ -22,7 +19,7 @@ def create_catalogue_response(
     # A search for the quoted tag is a weak comparison with each validator in the list.
     if catalogue.opaque_tag in if_none_match or if_none_match.strip() == "*":
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
-    if _GZIP_ACCEPTED.search(accept_encoding):
+    if "gzip" in accept_encoding:
         headers["Content-Encoding"] = "gzip"
         return Response(catalogue.gzip_body, headers=headers, media_type="application/json")
     return Response(catalogue.json_body, headers=headers, media_type="application/json")

@@ -21,12 +21,13 @@ MAX_MAPPING_KEY_COUNT = 32
 
 _NULL_TAG = "tag:yaml.org,2002:null"
 _MERGE_TAG = "tag:yaml.org,2002:merge"
+_NO_BREAK_SPACE = re.compile("[\u00a0\u2007\u202f]")
 _CURLY_QUOTED = re.compile("[“„]([^“”„]*)[”“]|‘([^‘]*)’")
 _COMMENT_WITHOUT_SPACE = re.compile(r"\s+#(?!\s+\S)")
 _DERIVED_KEYWORDS = ("durationsec", "free")
 _SYNTAX_HINTS = {
     r"^ *\t": "indent with spaces, not tabs",
-    r"^ *\u00a0": "indent with ordinary spaces, not no-break spaces",
+    r"^```": "remove the Markdown code fence",
     r"^\s*[–—•]": "start a list item with a hyphen (-)",
     r'"[^"]*\\': "write paths with / or without double quotes",
     r"(:|^\s*-)\s+[“‘]": 'quote text with straight quotes ("), not curly ones',
@@ -48,7 +49,8 @@ class ManifestDocument:
     def __init__(self, path: Path) -> None:
         """Parse `path`. Raise ManifestError if it is unreadable or not YAML."""
         self.problems: list[Problem] = []
-        text = _read_text(path)
+        # Text pasted from a web page has no-break spaces, which YAML does not treat as spaces.
+        text = _NO_BREAK_SPACE.sub(" ", _read_text(path))
         self._lines = re.split("\r\n|[\r\n\x85\u2028\u2029]", text)
         try:
             self.root: Node | None = yaml.compose(text, Loader=yaml.CSafeLoader)

@@ -89,7 +89,7 @@ def _find_video_defects(container: InputContainer) -> Iterator[str]:
         yield "has no video track"
         return
     stream = container.streams.video[0]
-    codec = stream.codec_context
+    codec = stream.cctx
     if codec is None or codec.name != "h264":
         name = codec.codec.canonical_name if codec else "unknown"
         yield f"has video codec {name}, but phones need H.264"
@@ -111,7 +111,7 @@ def _find_audio_defects(container: InputContainer) -> Iterator[str]:
     if not container.streams.audio:
         yield "has no audio track"
         return
-    codec = container.streams.audio[0].codec_context
+    codec = container.streams.audio[0].cctx
     if codec is None or codec.name != "aac":
         name = codec.codec.canonical_name if codec else "unknown"
         yield f"has audio codec {name}, but phones need AAC"

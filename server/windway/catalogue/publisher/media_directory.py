@@ -1,5 +1,6 @@
 """Resolution of a manifest's paths inside the editor's media directory."""
 
+import os
 from collections import defaultdict
 from pathlib import Path, PurePosixPath, PureWindowsPath
 
@@ -55,6 +56,8 @@ class MediaDirectory:
         if directory not in self._listings:
             names_by_folded_name = defaultdict(list)
             for child in directory.iterdir() if directory.is_dir() else ():
-                names_by_folded_name[fold_text(child.name)].append(child.name)
+                # File names are read as UTF-8, whatever the locale.
+                utf8_name = os.fsencode(child.name).decode(errors="replace")
+                names_by_folded_name[fold_text(utf8_name)].append(child.name)
             self._listings[directory] = names_by_folded_name
         return self._listings[directory]
