@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
 const shared = {
   roots: ["<rootDir>/src", "<rootDir>/dev"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
 };
 
@@ -23,7 +24,6 @@ const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["**/*.test.tsx", "**/*.native.test.ts"],
-  transform: { "\\.mjs$": "babel-jest" },
   setupFilesAfterEnv: ["<rootDir>/src/testing/setupNative.ts"],
 });
 
@@ -34,6 +34,7 @@ module.exports = {
       ...shared,
       displayName: "logic",
       testEnvironment: "node",
+      transform: { "\\.(m?js|tsx?)$": "babel-jest" },
       testMatch: ["**/*.test.ts", "!**/*.native.test.ts"],
     },
     createPlatformProject("ios"),

@@ -64,3 +64,9 @@ export async function setDevMode(page: Page, group: string, mode: string): Promi
   await menu.getByRole("button", { name: "Close" }).click();
   await expect(menu).toBeHidden();
 }
+
+export async function openPaywall(page: Page): Promise<void> {
+  await openTab(page, "Practice");
+  await getButton(page, "See Premium").click();
+  await expect(getButton(page, "Restore purchase")).toBeVisible();
+}

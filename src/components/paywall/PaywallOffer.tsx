@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/src/components/ui/Banner";
 import { Button } from "@/src/components/ui/Button";
-import { Card } from "@/src/components/ui/Card";
 import { Skeleton } from "@/src/components/ui/Skeleton";
 import { Text } from "@/src/components/ui/Text";
 import { useBillingPackages, useBillingRequest } from "@/src/hooks/useBilling";
 import { useIsOnline } from "@/src/hooks/useConnectivity";
 import { spacing } from "@/src/theme/tokens";
 
+import { NoStoreCard } from "./NoStoreCard";
 import { PackageOptions } from "./PackageOptions";
 import { PaywallLinks } from "./PaywallLinks";
 import { PaywallNotice } from "./PaywallNotice";
@@ -36,15 +36,7 @@ export function PaywallOffer({ request, onUnlocked }: Props) {
           action={{ label: "Try again", onPress: () => void packages.refetch() }}
         />
       )}
-      {packages.data?.length === 0 && (
-        <Card>
-          <Text variant="strong">Premium isn’t on sale here yet</Text>
-          <Text color="textMuted">
-            If you already have Premium, sign in and restore it. The free lessons, the tuner and
-            your practice log are yours either way.
-          </Text>
-        </Card>
-      )}
+      {packages.data?.length === 0 && <NoStoreCard />}
       {packages.data && productId && (
         <PackageOptions
           packages={packages.data}
