@@ -4,10 +4,11 @@ import type { AppConfig } from "./src/services/config";
 
 const GOOGLE_SIGN_IN_PLUGIN = "@react-native-google-signin/google-signin";
 
+/** Expo sets `NODE_ENV` to "production" when it bundles for a release. */
 function readApiBaseUrl(): string {
-  const url = process.env.API_URL;
-  if (!url?.startsWith("https://")) {
-    throw new Error(`A release build needs an https:// address in API_URL, got "${url ?? ""}"`);
+  const url = process.env.API_URL ?? "";
+  if (process.env.NODE_ENV === "production" && !url.startsWith("https://")) {
+    throw new Error(`A release build needs an https:// address in API_URL, got "${url}"`);
   }
   return url.replace(/\/+$/, "");
 }

@@ -1,17 +1,13 @@
-// The release configuration under its own name and identifiers, so that both can be installed.
+// The dev entry runs in a debug build of the root project, so it has no native settings of its own.
 const { expo } = require("../app.json");
 
-const IDENTIFIER = "app.windway.dev";
-const baseConfig = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
-
 module.exports = {
-  ...baseConfig,
-  name: "Windway Dev",
-  slug: "windway-dev",
-  scheme: "windway-dev",
-  platforms: [...baseConfig.platforms, "web"],
-  ios: { ...baseConfig.ios, bundleIdentifier: IDENTIFIER },
-  android: { ...baseConfig.android, package: IDENTIFIER },
+  name: expo.name,
+  slug: expo.slug,
+  scheme: expo.scheme,
+  version: expo.version,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: [...expo.platforms, "web"],
   extra: {
     apiPort: Number(process.env.API_PORT ?? 8000),
     termsUrl: process.env.TERMS_URL ?? "https://example.com/terms",

@@ -25,7 +25,13 @@ function superviseChild(child: ChildProcess): void {
 
 /** Expo owns the terminal's input, for its QR code and key commands. */
 function startExpo(): void {
-  const args = [require.resolve("expo/bin/cli"), "start", "dev", ...process.argv.slice(2)];
+  const args = [
+    require.resolve("expo/bin/cli"),
+    "start",
+    "dev",
+    "--dev-client",
+    ...process.argv.slice(2),
+  ];
   superviseChild(
     spawn(process.execPath, args, { stdio: "inherit", env: { ...process.env, API_PORT } }),
   );
