@@ -1,6 +1,7 @@
 import { STREAM_START_SEC } from "./notes/alignment";
-import { findPlayedNotes, getPlayedMidi, shiftFrames } from "./notes/playedNotes";
+import { findPlayedNotes, foldFrames, getPlayedMidi } from "./notes/playedNotes";
 import { getEndSec, getStartSec, type Segment, type VoicedFrame } from "./notes/segmenter";
+import { resemblesSpeech } from "./notes/speech";
 import { CENTS_PER_SEMITONE } from "./pitch";
 import { FRAME_SEC } from "./pitchTracker";
 import {
@@ -25,6 +26,8 @@ const MAXIMUM_DROPOUT_SEC = 0.1;
 const SAME_NOTE_SEMITONES = 1;
 /** Longer than a syllable of speech. */
 const MINIMUM_RUN_SEC = 0.4;
+/** A recording that resembles speech is scored only when it holds one pitch for this long. */
+const SPEECH_RUN_SEC = 2;
 const ATTACK_SEC = 0.2;
 const RELEASE_SEC = 0.15;
 const TRACE_STEP_SEC = 0.1;
@@ -38,7 +41,7 @@ function findRuns(segments: Segment[], envelope: Envelope, expectedMidi: number)
   const runs: Run[] = [];
   for (const note of findPlayedNotes(segments, envelope)) {
     const midi = getPlayedMidi(note, expectedMidi);
-    const frames = shiftFrames(note.frames, midi - note.trackedMidi);
+    const frames = foldFrames(note, midi);
     const run: Run | undefined = runs[runs.length - 1];
     const continuesRun =
       run &&
@@ -101,6 +104,10 @@ export function scoreLongTone(
   const heldRuns = selectHeldRuns(runs);
   const steadyFrames = heldRuns.flatMap(getSteadyFrames);
   if (getSum(heldRuns.map(getDurationSec)) < MINIMUM_CLEAR_SEC || steadyFrames.length === 0) {
+    return { status: "rejected" };
+  }
+
+  if (resemblesSpeech(segments) && heldRuns.every((run) => getDurationSec(run) < SPEECH_RUN_SEC)) {
     return { status: "rejected" };
   }
 

@@ -1,6 +1,6 @@
 import { convertMidiToHz, SEMITONES_PER_OCTAVE } from "./pitch";
 import { createDecimator, MAXIMUM_CHUNK_LENGTH, type SignalHistory } from "./signal/decimator";
-import { findHarmonicNumber } from "./signal/fundamental";
+import { findSubharmonic } from "./signal/fundamental";
 import { REFINEMENT_LENGTH, refinePeriod, type PeriodEstimate } from "./signal/refinement";
 import { searchPeriod, type SearchRange } from "./signal/yin";
 import { getMean, getMedian } from "./statistics";
@@ -32,15 +32,16 @@ const NOMINAL_A4_HZ = 440;
 const MINIMUM_FREQUENCY_HZ = 26;
 /** Keeps the harmonics that carry a low note through a phone's microphone. */
 const MINIMUM_DECIMATED_RATE = 5300;
-const SAMPLES_PER_SHORTEST_PERIOD = 11;
+const SAMPLES_PER_SHORTEST_PERIOD = 14;
 const PERIODS_PER_WINDOW = 1.5;
+const MINIMUM_WINDOW_SEC = 0.015;
 /** A note an octave higher also repeats at the old period, so only a search can notice it. */
 const VOICED_SEARCH_INTERVAL_FRAMES = 4;
 const UNVOICED_SEARCH_INTERVAL_FRAMES = 2;
 const READING_FRAME_COUNT = 10;
 const MINIMUM_READING_FRAME_COUNT = 6;
-/** About 50 cents: frames further from the median belong to another note. */
-const READING_TOLERANCE = 0.03;
+/** About 85 cents: frames further from the median belong to another note. */
+const READING_TOLERANCE = 0.05;
 const HARMONIC_CHECK_SEC = 0.3;
 
 /** Creates a streaming pitch tracker whose memory use does not grow with time. */
@@ -66,7 +67,9 @@ export function createPitchTracker(options: PitchTrackerOptions): PitchTracker {
   const range: SearchRange = {
     minimumLag: Math.floor(history.sampleRate / (highestHz * marginRatio)),
     maximumLag: Math.ceil(history.sampleRate / minimumHz),
-    windowLength: Math.ceil((PERIODS_PER_WINDOW * history.sampleRate) / lowestHz),
+    windowLength: Math.ceil(
+      Math.max(MINIMUM_WINDOW_SEC, PERIODS_PER_WINDOW / lowestHz) * history.sampleRate,
+    ),
   };
   const lookaheadLength = Math.max(range.windowLength, range.maximumLag) + 2 * REFINEMENT_LENGTH;
   const recentFrames: PitchFrame[] = [];
@@ -113,12 +116,16 @@ export function createPitchTracker(options: PitchTrackerOptions): PitchTracker {
   function getCurrentFrequencyHz(): number | null {
     const voicedHz = recentFrames.flatMap((frame) => frame.frequencyHz ?? []);
     const medianHz = getMedian(voicedHz);
-    const agreeingHz = voicedHz.filter((hz) => Math.abs(hz / medianHz - 1) < READING_TOLERANCE);
+    // The tracker can alternate between a note and its second harmonic.
+    const agreeingHz = voicedHz
+      .map((hz) => hz / 2 ** Math.round(Math.log2(hz / medianHz)))
+      .filter((hz) => Math.abs(hz / medianHz - 1) < READING_TOLERANCE);
     if (agreeingHz.length < MINIMUM_READING_FRAME_COUNT) return null;
     const trackedHz = getMean(agreeingHz);
     const endSec = history.endIndex / history.sampleRate;
-    const fundamentalHz =
-      trackedHz / findHarmonicNumber(history, endSec - HARMONIC_CHECK_SEC, endSec, trackedHz);
+    const subharmonic = findSubharmonic(history, endSec - HARMONIC_CHECK_SEC, endSec, trackedHz);
+    if (!subharmonic?.isPhaseLocked) return trackedHz;
+    const fundamentalHz = trackedHz / subharmonic.harmonicNumber;
     return fundamentalHz >= minimumHz ? fundamentalHz : trackedHz;
   }
 

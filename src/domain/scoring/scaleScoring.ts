@@ -1,8 +1,10 @@
 import { getBeatSec, STREAM_START_SEC } from "./notes/alignment";
+import { mergeCracks } from "./notes/cracks";
 import { alignAtBestInterval, transposePlan } from "./notes/interval";
 import { findNoteSpans, type NoteSpan } from "./notes/noteSpans";
 import { findPlayedNotes } from "./notes/playedNotes";
 import type { Segment, VoicedFrame } from "./notes/segmenter";
+import { resemblesSpeech } from "./notes/speech";
 import { CENTS_PER_SEMITONE, SEMITONES_PER_OCTAVE } from "./pitch";
 import { FRAME_SEC } from "./pitchTracker";
 import {
@@ -19,12 +21,14 @@ import { SCALE_WEIGHTS, scoreSteadiness } from "./tone";
 import type { AnalysisPlan, AnalysisResult } from "./types";
 
 const MAXIMUM_UNDETECTED_SHARE = 0.4;
+/** A recording that resembles speech is scored only with this share of its notes right. */
+const SPEECH_FITTING_SHARE = 0.75;
 const PITCH_SPAN = { startShare: 0.3, endShare: 0.8 };
 const TONE_SPAN = { startShare: 0.2, endShare: 0.9 };
 /** A wrong note must be longer and steadier than a syllable of speech to be named as one. */
 const WRONG_NOTE_LENGTH_SHARE = 0.35;
 const WRONG_NOTE_MAXIMUM_LENGTH_SEC = 0.2;
-const WRONG_NOTE_MAXIMUM_DEVIATION_CENTS = 18;
+const WRONG_NOTE_MAXIMUM_DEVIATION_CENTS = 30;
 /** With less of a note in the recording than this, its pitch cannot be found. */
 const MINIMUM_RECORDED_SEC = 0.12;
 
@@ -42,16 +46,25 @@ function getCents(span: NoteSpan, expectedMidi: number): number[] {
   );
 }
 
+function isRightNote(span: NoteSpan, expectedMidi: number): boolean {
+  return Math.abs(getMean(getCents(span, expectedMidi))) <= WRONG_PITCH_CENTS;
+}
+
+function getFittingShare(spans: (NoteSpan | null)[], { expectedMidi }: AnalysisPlan): number {
+  return getMean(
+    spans.map((span, index) => (span && isRightNote(span, expectedMidi[index]) ? 1 : 0)),
+  );
+}
+
 function hasClearPitch(span: NoteSpan, expectedMidi: number, noteDurationSec: number): boolean {
-  const cents = getCents(span, expectedMidi);
-  if (Math.abs(getMean(cents)) <= WRONG_PITCH_CENTS) return true;
+  if (isRightNote(span, expectedMidi)) return true;
   const minimumSec = Math.min(
     WRONG_NOTE_MAXIMUM_LENGTH_SEC,
     WRONG_NOTE_LENGTH_SHARE * noteDurationSec,
   );
   return (
     span.frames.length * FRAME_SEC >= minimumSec &&
-    getStandardDeviation(cents) <= WRONG_NOTE_MAXIMUM_DEVIATION_CENTS
+    getStandardDeviation(getCents(span, expectedMidi)) <= WRONG_NOTE_MAXIMUM_DEVIATION_CENTS
   );
 }
 
@@ -60,7 +73,7 @@ export function scoreScale(
   envelope: Envelope,
   plan: AnalysisPlan,
 ): AnalysisResult {
-  const notes = findPlayedNotes(segments, envelope);
+  const notes = mergeCracks(findPlayedNotes(segments, envelope), plan.noteDurationSec);
   const alignment = alignAtBestInterval(notes, plan);
   const { intervalSemitones } = alignment;
   const playedPlan = transposePlan(plan, intervalSemitones);
@@ -68,6 +81,10 @@ export function scoreScale(
   const spans = findNoteSpans(notes, alignment, playedPlan, envelope).map((span, index) =>
     span && hasClearPitch(span, playedPlan.expectedMidi[index], plan.noteDurationSec) ? span : null,
   );
+
+  if (resemblesSpeech(segments) && getFittingShare(spans, playedPlan) < SPEECH_FITTING_SHARE) {
+    return { status: "rejected" };
+  }
 
   const offsetsSec = spans.map((span, index) =>
     span && span.onsetSec > STREAM_START_SEC ? span.onsetSec - getBeatSec(plan, index) : null,

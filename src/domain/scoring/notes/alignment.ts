@@ -19,12 +19,17 @@ type Path = {
   score: number;
 };
 
-const BEAM_WIDTH = 6;
+/** Paths that end on one played note differ in their offset, so more than the best is kept. */
+const PATHS_PER_PLAYED_NOTE = 3;
+/** A path this far behind the best cannot recover. */
+const BEAM_SCORE_RANGE = 8;
 /** How far a note can be from where the note before it predicts, as after a long hesitation. */
 const MAXIMUM_JUMP_SEC = 2.5;
 /** A match scores this for its timing alone, and up to 1 more for its pitch. */
 const MATCH_SCORE = 0.6;
 const PITCH_TOLERANCE_SEMITONES = 0.9;
+/** Slightly less for a less likely reading, which decides the octave of a whole scale. */
+const OTHER_READING_SCORE = 0.9;
 /** A note shorter than this share of the grid spacing, such as a crack, scores in proportion. */
 const FULL_LENGTH_SHARE = 0.4;
 const MAXIMUM_FULL_LENGTH_SEC = 0.25;
@@ -39,10 +44,12 @@ export function getBeatSec(plan: AnalysisPlan, index: number): number {
 }
 
 function getMatchScore(note: PlayedNote, expectedMidi: number, noteDurationSec: number): number {
-  const pitchError = (getPlayedMidi(note, expectedMidi) - expectedMidi) / PITCH_TOLERANCE_SEMITONES;
+  const playedMidi = getPlayedMidi(note, expectedMidi);
+  const pitchError = (playedMidi - expectedMidi) / PITCH_TOLERANCE_SEMITONES;
+  const pitchScore = playedMidi === note.readingsMidi[0] ? 1 : OTHER_READING_SCORE;
   const fullLengthSec = Math.min(MAXIMUM_FULL_LENGTH_SEC, FULL_LENGTH_SHARE * noteDurationSec);
   const lengthShare = Math.min(1, (note.frames.length * FRAME_SEC) / fullLengthSec);
-  return lengthShare * (MATCH_SCORE + Math.max(0, 1 - pitchError * pitchError));
+  return lengthShare * (MATCH_SCORE + pitchScore * Math.max(0, 1 - pitchError * pitchError));
 }
 
 function getJumpCost(path: Path, offsetSec: number, noteDurationSec: number): number {
@@ -88,6 +95,20 @@ function extendPaths(
 }
 
 /**
+ * Returns the paths worth extending, best first. A path that has used up later notes is ahead only
+ * for now, so paths compete mainly with those that end on the same played note.
+ */
+function prunePaths(paths: Path[]): Path[] {
+  paths.sort((first, second) => second.score - first.score);
+  const counts = new Map<number, number>();
+  return paths.filter(({ playedIndex, score }) => {
+    const count = (counts.get(playedIndex) ?? 0) + 1;
+    counts.set(playedIndex, count);
+    return count <= PATHS_PER_PLAYED_NOTE && score >= paths[0].score - BEAM_SCORE_RANGE;
+  });
+}
+
+/**
  * Matches played notes to expected notes in order, by beam search. The cost is on changes in the
  * offset from the grid and not on the offset itself, so a player who drifts or hesitates keeps
  * the right notes, while one wrong or missing note does not move the notes after it.
@@ -96,10 +117,7 @@ export function alignNotes(notes: PlayedNote[], plan: AnalysisPlan): Alignment {
   const offsetSec = MAXIMUM_LATENCY_SEC / 4;
   let paths: Path[] = [{ previous: null, expectedIndex: -1, playedIndex: -1, offsetSec, score: 0 }];
   plan.expectedMidi.forEach((_, expectedIndex) => {
-    paths = paths
-      .concat(extendPaths(paths, notes, plan, expectedIndex))
-      .sort((first, second) => second.score - first.score)
-      .slice(0, BEAM_WIDTH);
+    paths = prunePaths(paths.concat(extendPaths(paths, notes, plan, expectedIndex)));
   });
   const playedIndexes = plan.expectedMidi.map((): number | null => null);
   for (let path = paths[0]; path.previous; path = path.previous) {

@@ -1,7 +1,7 @@
 import { getMedian } from "../statistics";
 import type { AnalysisPlan } from "../types";
 import { alignNotes, getBeatSec, MAXIMUM_LATENCY_SEC, type Alignment } from "./alignment";
-import { getPlayedMidi, type PlayedNote } from "./playedNotes";
+import type { PlayedNote } from "./playedNotes";
 
 export type TransposedAlignment = Alignment & { intervalSemitones: number };
 
@@ -18,7 +18,7 @@ export function transposePlan(plan: AnalysisPlan, semitones: number): AnalysisPl
 function fitsPlan(alignment: Alignment, notes: PlayedNote[], plan: AnalysisPlan): boolean {
   const errors = plan.expectedMidi.flatMap((midi, index) => {
     const playedIndex = alignment.playedIndexes[index];
-    return playedIndex === null ? [] : getPlayedMidi(notes[playedIndex], midi) - midi;
+    return playedIndex === null ? [] : notes[playedIndex].readingsMidi[0] - midi;
   });
   const fittingCount = errors.filter((error) => Math.round(error) === 0).length;
   return (
@@ -35,7 +35,7 @@ function findCandidateIntervals(notes: PlayedNote[], plan: AnalysisPlan): number
     const beatSec = getBeatSec(plan, index);
     notes.forEach((note) => {
       if (Math.abs(note.onsetSec - beatSec) > toleranceSec) return;
-      const interval = Math.round(note.fundamentalMidi - midi);
+      const interval = Math.round(note.readingsMidi[0] - midi);
       if (interval !== 0) counts.set(interval, (counts.get(interval) ?? 0) + 1);
     });
   });

@@ -1,28 +1,20 @@
 import type { Envelope } from "../signal/envelope";
 import type { AnalysisPlan } from "../types";
 import type { Alignment } from "./alignment";
+import { continuesNote, isBend, isContiguous } from "./cracks";
 import { findAttackSec, getPeakPower } from "./onsets";
-import { getPlayedMidi, shiftFrames, type PlayedNote } from "./playedNotes";
+import { foldFrames, getPlayedMidi, type PlayedNote } from "./playedNotes";
 import { getEndSec, getStartSec, type VoicedFrame } from "./segmenter";
 
 /** The time for which one expected note sounded, and its pitch track. */
 export type NoteSpan = { onsetSec: number; endSec: number; frames: VoicedFrame[] };
 
-/** A fragment this near in pitch is the same note scooping or sagging. */
-const BEND_SEMITONES = 0.8;
-const MAXIMUM_FRAGMENT_GAP_SEC = 0.12;
-/** The longest crack before a note, as a share of the grid spacing. */
-const MAXIMUM_CRACK_SHARE = 0.5;
 /** -12 dB: after this the player has released the note and only the room is sounding. */
 const RELEASE_POWER_SHARE = 0.06;
 const RELEASE_WINDOW_SEC = 0.03;
 /** A note that sounds through this share of the next beat was also played for that beat. */
 const MINIMUM_HELD_SHARE = 0.6;
 const REATTACK_SEARCH_SHARE = 0.3;
-
-function getFrames(note: PlayedNote, midi: number): VoicedFrame[] {
-  return shiftFrames(note.frames, getPlayedMidi(note, midi) - note.trackedMidi);
-}
 
 function createSpan(onsetSec: number, frames: VoicedFrame[], envelope: Envelope): NoteSpan {
   const peakPower = getPeakPower(envelope, getStartSec({ frames }), getEndSec({ frames }));
@@ -34,36 +26,31 @@ function createSpan(onsetSec: number, frames: VoicedFrame[], envelope: Envelope)
   return { onsetSec, endSec: frames[last].timeSec, frames };
 }
 
-/** Joins the unmatched fragments on either side of a matched note: cracks, scoops and sags. */
+/** Joins a matched note with the unmatched scoops before it and sags after it. */
 function collectSpan(
   notes: PlayedNote[],
   index: number,
-  isMatched: (index: number) => boolean,
+  playedIndexes: Alignment["playedIndexes"],
   expectedMidi: number,
-  noteDurationSec: number,
   envelope: Envelope,
 ): NoteSpan {
-  const note = notes[index];
-  const midi = getPlayedMidi(note, expectedMidi);
-  const isBend = (other: PlayedNote): boolean =>
-    Math.abs(getPlayedMidi(other, midi) - midi) < BEND_SEMITONES;
-  const touchesNext = (otherIndex: number): boolean =>
-    getStartSec(notes[otherIndex + 1]) - getEndSec(notes[otherIndex]) < MAXIMUM_FRAGMENT_GAP_SEC;
-  let frames = getFrames(note, midi);
-  let onsetSec = note.onsetSec;
-
-  for (let before = index - 1; before >= 0 && !isMatched(before); before--) {
-    const fragment = notes[before];
-    if (notes[before + 1].hasAttack || !touchesNext(before)) break;
-    if (note.onsetSec - fragment.onsetSec > MAXIMUM_CRACK_SHARE * noteDurationSec) break;
-    if (isBend(fragment)) frames = getFrames(fragment, midi).concat(frames);
-    if (isBend(fragment) || fragment.hasAttack) onsetSec = fragment.onsetSec;
-  }
-  for (let after = index + 1; after < notes.length && !isMatched(after); after++) {
-    if (notes[after].hasAttack || !touchesNext(after - 1)) break;
-    if (isBend(notes[after])) frames = frames.concat(getFrames(notes[after], midi));
-  }
-  return createSpan(onsetSec, frames, envelope);
+  const midi = getPlayedMidi(notes[index], expectedMidi);
+  const isPart = (otherIndex: number): boolean =>
+    otherIndex in notes && !playedIndexes.includes(otherIndex) && isBend(notes[otherIndex], midi);
+  let first = index;
+  let last = index;
+  const endsPreviousNote = (otherIndex: number): boolean =>
+    playedIndexes.includes(otherIndex - 1) &&
+    continuesNote(notes[otherIndex - 1], notes[otherIndex]);
+  while (
+    isPart(first - 1) &&
+    isContiguous(notes[first - 1], notes[first]) &&
+    !endsPreviousNote(first - 1)
+  )
+    first--;
+  while (isPart(last + 1) && isContiguous(notes[last], notes[last + 1])) last++;
+  const frames = notes.slice(first, last + 1).flatMap((note) => foldFrames(note, midi));
+  return createSpan(notes[first].onsetSec, frames, envelope);
 }
 
 /** Divides a span that lasts through the next beat, or returns null when it does not. */
@@ -89,11 +76,10 @@ export function findNoteSpans(
   { expectedMidi, noteDurationSec }: AnalysisPlan,
   envelope: Envelope,
 ): (NoteSpan | null)[] {
-  const isMatched = (index: number): boolean => playedIndexes.includes(index);
   const spans = playedIndexes.map((playedIndex, index) =>
     playedIndex === null
       ? null
-      : collectSpan(notes, playedIndex, isMatched, expectedMidi[index], noteDurationSec, envelope),
+      : collectSpan(notes, playedIndex, playedIndexes, expectedMidi[index], envelope),
   );
   // A wrong note at its neighbour's pitch has no pitch change to separate the two.
   for (let index = 1; index < spans.length; index++) {

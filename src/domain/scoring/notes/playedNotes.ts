@@ -1,3 +1,4 @@
+import { convertRatioToSemitones, SEMITONES_PER_OCTAVE } from "../pitch";
 import type { Envelope } from "../signal/envelope";
 import { getMean } from "../statistics";
 import { findAttackSec } from "./onsets";
@@ -8,12 +9,13 @@ export type PlayedNote = {
   onsetSec: number;
   /** True when the note starts from a gap in level, and false when it is slurred. */
   hasAttack: boolean;
+  /** As tracked, so some may be at a harmonic or a subharmonic of the note. */
   frames: VoicedFrame[];
-  /** Mean pitch of `frames`. */
-  trackedMidi: number;
-  /** Lower than `trackedMidi` when the tracker appears to have followed a harmonic. */
-  fundamentalMidi: number;
+  /** The pitches that the note may have, likeliest first. They are harmonics of one another. */
+  readingsMidi: number[];
 };
+
+type SegmentGroup = { onsetSec: number; hasAttack: boolean; segments: Segment[] };
 
 /** A low note can sound for this long before its pitch is clear. */
 const MAXIMUM_ATTACK_SEC = 0.2;
@@ -22,71 +24,99 @@ const GAP_OVERLAP_SEC = 0.03;
 /** A click or a burst of noise hides the pitch of a held note for less than this. */
 const MAXIMUM_DROPOUT_SEC = 0.2;
 const SAME_NOTE_SEMITONES = 0.35;
+const MAXIMUM_HARMONIC_NUMBER = 4;
+/** Frames further than this from every harmonic of the note are left out of it. */
+const MAXIMUM_FOLDED_SEMITONES = 2;
+/** A longer jump to a harmonic is the player's, unless the spectrum says otherwise. */
+const MAXIMUM_TRACKING_ERROR_FRAME_COUNT = 30;
+/** A pitch that the tracker held for less than this share of the longest is no reading. */
+const MINIMUM_READING_SHARE = 0.2;
+
+/** Returns the signed harmonic interval nearest to `semitones`, which is 0 for a unison. */
+function getNearestHarmonicInterval(semitones: number): number {
+  const harmonicNumber = Math.round(2 ** (Math.abs(semitones) / SEMITONES_PER_OCTAVE));
+  if (harmonicNumber === 1 || harmonicNumber > MAXIMUM_HARMONIC_NUMBER) return 0;
+  return Math.sign(semitones) * convertRatioToSemitones(harmonicNumber);
+}
+
+function isSamePitch(firstMidi: number, secondMidi: number): boolean {
+  return Math.abs(firstMidi - secondMidi) < SAME_NOTE_SEMITONES;
+}
 
 /**
- * Returns the reading of the note's pitch that is nearer to `expectedMidi`. Hum can imitate a
- * weak fundamental, so where the tracker and the spectrum disagree the player is believed.
+ * Returns the reading nearest to `expectedMidi`. Hum can imitate a weak fundamental and noise can
+ * hide one, so where the evidence is divided the player is believed.
  */
-export function getPlayedMidi(
-  { trackedMidi, fundamentalMidi }: Pick<Segment, "trackedMidi" | "fundamentalMidi">,
-  expectedMidi: number,
-): number {
-  return 2 * expectedMidi < trackedMidi + fundamentalMidi ? fundamentalMidi : trackedMidi;
-}
-
-export function shiftFrames(frames: VoicedFrame[], semitones: number): VoicedFrame[] {
-  if (semitones === 0) return frames;
-  return frames.map((frame) => ({ ...frame, midi: frame.midi + semitones }));
-}
-
-function createPlayedNote(
-  segment: Segment,
-  previous: PlayedNote | undefined,
-  envelope: Envelope,
-): PlayedNote {
-  const startSec = getStartSec(segment);
-  const earliestSec = Math.max(
-    startSec - MAXIMUM_ATTACK_SEC,
-    previous ? getEndSec(previous) - GAP_OVERLAP_SEC : 0,
+export function getPlayedMidi({ readingsMidi }: PlayedNote, expectedMidi: number): number {
+  if (readingsMidi.length === 1) return readingsMidi[0];
+  return readingsMidi.reduce((best, midi) =>
+    Math.abs(midi - expectedMidi) < Math.abs(best - expectedMidi) ? midi : best,
   );
-  const attackSec = findAttackSec(envelope, earliestSec, startSec, getEndSec(segment));
-  const trackedMidi = getMean(segment.frames.map((frame) => frame.midi));
-  return {
-    onsetSec: attackSec ?? segment.pitchChangeSec ?? startSec,
-    hasAttack: attackSec !== null,
-    frames: segment.frames,
-    trackedMidi,
-    fundamentalMidi: trackedMidi + (segment.fundamentalMidi - segment.trackedMidi),
+}
+
+/** Returns the note's frames, each moved from the harmonic that was tracked to `playedMidi`. */
+export function foldFrames({ frames }: PlayedNote, playedMidi: number): VoicedFrame[] {
+  return frames.flatMap((frame) => {
+    const interval = getNearestHarmonicInterval(frame.midi - playedMidi);
+    const folded = interval === 0 ? frame : { ...frame, midi: frame.midi - interval };
+    return Math.abs(folded.midi - playedMidi) < MAXIMUM_FOLDED_SEMITONES ? folded : [];
+  });
+}
+
+function isSameNote(first: Segment, second: Segment): boolean {
+  if (isSamePitch(first.fundamentalMidi, second.fundamentalMidi)) return true;
+  const semitones = second.trackedMidi - first.trackedMidi;
+  const isBrief =
+    Math.min(first.frames.length, second.frames.length) <= MAXIMUM_TRACKING_ERROR_FRAME_COUNT;
+  return isSamePitch(semitones, isBrief ? getNearestHarmonicInterval(semitones) : 0);
+}
+
+function createPlayedNote({ onsetSec, hasAttack, segments }: SegmentGroup): PlayedNote {
+  const readings: { midi: number; frameCount: number }[] = [];
+  const addReading = (midi: number, frameCount: number): void => {
+    const reading = readings.find((other) => isSamePitch(other.midi, midi));
+    if (reading) reading.frameCount += frameCount;
+    else readings.push({ midi, frameCount });
   };
-}
-
-/** Returns the two as one note when `next` only continues `previous`, and otherwise null. */
-function mergeNotes(previous: PlayedNote, next: PlayedNote): PlayedNote | null {
-  if (next.hasAttack || getStartSec(next) - getEndSec(previous) > MAXIMUM_DROPOUT_SEC) return null;
-  const isSamePitch = (first: number, second: number): boolean =>
-    Math.abs(first - second) < SAME_NOTE_SEMITONES;
-  const { trackedMidi, fundamentalMidi } =
-    previous.frames.length >= next.frames.length ? previous : next;
-  const merged = { ...previous, trackedMidi, fundamentalMidi };
-  if (isSamePitch(previous.trackedMidi, next.trackedMidi)) {
-    return { ...merged, frames: previous.frames.concat(next.frames) };
+  for (const { frames, trackedMidi, fundamentalMidi, isFundamentalLikely } of segments) {
+    const meanMidi = getMean(frames.map((frame) => frame.midi));
+    const lowerMidi = meanMidi + (fundamentalMidi - trackedMidi);
+    addReading(isFundamentalLikely ? lowerMidi : meanMidi, frames.length);
+    if (fundamentalMidi !== trackedMidi) {
+      addReading(isFundamentalLikely ? meanMidi : lowerMidi, frames.length / 2);
+    }
   }
-  if (!isSamePitch(previous.fundamentalMidi, next.fundamentalMidi)) return null;
-  const getFundamentalFrames = (note: PlayedNote): VoicedFrame[] =>
-    shiftFrames(note.frames, note.fundamentalMidi - note.trackedMidi);
-  const frames = getFundamentalFrames(previous).concat(getFundamentalFrames(next));
-  return { ...merged, frames, trackedMidi: fundamentalMidi };
+  readings.sort((first, second) => second.frameCount - first.frameCount);
+  const frames = segments.flatMap((segment) => segment.frames);
+  const readingsMidi = readings
+    .filter(({ frameCount }) => frameCount >= MINIMUM_READING_SHARE * readings[0].frameCount)
+    .map(({ midi }) => midi);
+  return { onsetSec, hasAttack, frames, readingsMidi };
 }
 
-/** Gives each segment its onset, and joins the segments of a note that a dropout divided. */
+/** Finds each segment's onset, and joins the segments that a dropout or tracking error divided. */
 export function findPlayedNotes(segments: Segment[], envelope: Envelope): PlayedNote[] {
-  const notes: PlayedNote[] = [];
-  for (const segment of segments) {
-    const previous: PlayedNote | undefined = notes[notes.length - 1];
-    const note = createPlayedNote(segment, previous, envelope);
-    const merged = previous && mergeNotes(previous, note);
-    if (merged) notes[notes.length - 1] = merged;
-    else notes.push(note);
-  }
-  return notes;
+  const groups: SegmentGroup[] = [];
+  segments.forEach((segment, index) => {
+    const startSec = getStartSec(segment);
+    const previousEndSec = index > 0 ? getEndSec(segments[index - 1]) : -Infinity;
+    const earliestSec = Math.max(
+      0,
+      startSec - MAXIMUM_ATTACK_SEC,
+      previousEndSec - GAP_OVERLAP_SEC,
+    );
+    const attackSec = findAttackSec(envelope, earliestSec, startSec, getEndSec(segment));
+    const group = groups[groups.length - 1];
+    const continuesGroup =
+      attackSec === null &&
+      startSec - previousEndSec <= MAXIMUM_DROPOUT_SEC &&
+      group.segments.some((other) => isSameNote(other, segment));
+    if (continuesGroup) {
+      group.segments.push(segment);
+    } else {
+      const onsetSec = attackSec ?? segment.pitchChangeSec ?? startSec;
+      groups.push({ onsetSec, hasAttack: attackSec !== null, segments: [segment] });
+    }
+  });
+  return groups.map(createPlayedNote);
 }

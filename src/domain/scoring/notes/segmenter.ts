@@ -1,7 +1,7 @@
 import { convertHzToMidi, convertMidiToHz, convertRatioToSemitones } from "../pitch";
 import type { PitchFrame } from "../pitchTracker";
 import type { SignalHistory } from "../signal/decimator";
-import { findHarmonicNumber } from "../signal/fundamental";
+import { findSubharmonic } from "../signal/fundamental";
 import { findPitchChangeSec } from "../signal/pitchChange";
 import { getMedian } from "../statistics";
 
@@ -12,8 +12,10 @@ export type Segment = {
   frames: VoicedFrame[];
   /** Median pitch at the start of the segment, as tracked. */
   trackedMidi: number;
-  /** Lower than `trackedMidi` when the spectrum shows that the tracker followed a harmonic. */
+  /** Lower than `trackedMidi` when the spectrum suggests that the tracker followed a harmonic. */
   fundamentalMidi: number;
+  /** True when `fundamentalMidi` is likelier than `trackedMidi`. */
+  isFundamentalLikely: boolean;
   /** When this pitch took over from the previous segment's. Null after a rest. */
   pitchChangeSec: number | null;
 };
@@ -38,12 +40,10 @@ const INSPECTION_FRAME_COUNT = 40;
 const MAXIMUM_TRANSITION_SEC = 0.25;
 const TRANSITION_MARGIN_SEC = 0.04;
 
-/** Returns the harmonic interval, signed, that `semitones` is close to, or 0. */
-export function findHarmonicInterval(semitones: number): number {
-  const interval = HARMONIC_INTERVALS.find(
-    (candidate) => Math.abs(Math.abs(semitones) - candidate) < TOLERANCE_SEMITONES,
+function isHarmonicInterval(semitones: number): boolean {
+  return HARMONIC_INTERVALS.some(
+    (interval) => Math.abs(Math.abs(semitones) - interval) < TOLERANCE_SEMITONES,
   );
-  return interval ? Math.sign(semitones) * interval : 0;
 }
 
 export function getStartSec({ frames }: { frames: VoicedFrame[] }): number {
@@ -64,7 +64,7 @@ function inspectFrames(
   const trackedHz = convertMidiToHz(trackedMidi, a4Hz);
   const startSec = getStartSec({ frames });
   const endSec = getEndSec({ frames });
-  const fundamentalHz = trackedHz / findHarmonicNumber(history, startSec, endSec, trackedHz);
+  const subharmonic = findSubharmonic(history, startSec, endSec, trackedHz);
   let pitchChangeSec = null;
   if (previous && startSec - getEndSec(previous) < MAXIMUM_TRANSITION_SEC) {
     const lastFrames = previous.frames.slice(-REFERENCE_FRAME_COUNT);
@@ -76,8 +76,13 @@ function inspectFrames(
       trackedHz,
     );
   }
-  const fundamentalMidi = convertHzToMidi(fundamentalHz, a4Hz);
-  return { frames, trackedMidi, fundamentalMidi, pitchChangeSec };
+  return {
+    frames,
+    trackedMidi,
+    fundamentalMidi: trackedMidi - convertRatioToSemitones(subharmonic?.harmonicNumber ?? 1),
+    isFundamentalLikely: subharmonic?.isPhaseLocked ?? false,
+    pitchChangeSec,
+  };
 }
 
 /** Cuts the pitch track into segments as it arrives, so little work is left for the end. */
@@ -116,7 +121,7 @@ export function createSegmenter(a4Hz: number): Segmenter {
       return;
     }
     misses.push(frame);
-    const isHarmonic = frame && findHarmonicInterval(frame.midi - referenceMidi) !== 0;
+    const isHarmonic = frame && isHarmonicInterval(frame.midi - referenceMidi);
     if (misses.length >= (isHarmonic ? MAXIMUM_HARMONIC_MISS_COUNT : MAXIMUM_MISS_COUNT)) {
       closeSegment();
     }

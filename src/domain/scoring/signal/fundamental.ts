@@ -1,21 +1,38 @@
-import { getMean } from "../statistics";
+import { getSum } from "../statistics";
 import type { SignalHistory } from "./decimator";
 
-/** For each divisor of a tracked frequency, the harmonics that only the lower pitch would have. */
+export type Subharmonic = {
+  /** The tracked frequency is this harmonic of the lower pitch. */
+  harmonicNumber: number;
+  /**
+   * True when the lower pitch's partials keep their phase against the tracked one, as the partials
+   * of one note do. Hum, and the breath noise that rings an octave below a flute's note, do not.
+   */
+  isPhaseLocked: boolean;
+};
+
+/** Spectral power as a share of the window's whole power, and phase in radians. */
+type SpectralPoint = { powerShare: number; phase: number };
+type Spectrum = (harmonic: number) => SpectralPoint;
+
+/** For each harmonic that the tracker may have followed, the partials that it would not explain. */
 const SUBHARMONIC_TESTS = [
-  { divisor: 2, harmonics: [1, 3, 5] },
-  { divisor: 3, harmonics: [1, 2, 4, 5] },
+  { harmonicNumber: 2, partials: [1, 3, 5] },
+  { harmonicNumber: 3, partials: [1, 2, 4, 5] },
 ];
-/** A Hann window of this many periods separates a harmonic from the points halfway to the next. */
+/** A Hann window of this many periods separates a partial from the points halfway to the next. */
 const WINDOW_PERIOD_COUNT = 8;
 const MINIMUM_PERIOD_COUNT = 4;
+/** Noise passes the test in one window now and then, so windows across the note vote. */
+const WINDOW_POSITIONS = [0.15, 0.33, 0.6, 0.82, 1];
 /** -35 dB: weaker partials are not heard as the pitch. */
 const MINIMUM_POWER_SHARE = 10 ** -3.5;
 const MINIMUM_PEAK_TO_NOISE_RATIO = 10;
+/** Length of the mean unit vector of the phase differences: 1 when they are all equal. */
+const MINIMUM_PHASE_COHERENCE = 0.9;
 
-/** Returns the squared magnitude of the spectrum at `cyclesPerSample`, by the Goertzel algorithm. */
-function getSpectralPower(samples: Float32Array, cyclesPerSample: number): number {
-  const coefficient = 2 * Math.cos(2 * Math.PI * cyclesPerSample);
+function runGoertzel(samples: Float32Array, radiansPerSample: number): [number, number] {
+  const coefficient = 2 * Math.cos(radiansPerSample);
   const length = samples.length;
   let previous = 0;
   let beforePrevious = 0;
@@ -24,54 +41,82 @@ function getSpectralPower(samples: Float32Array, cyclesPerSample: number): numbe
     beforePrevious = previous;
     previous = current;
   }
-  return previous ** 2 + beforePrevious ** 2 - coefficient * previous * beforePrevious;
+  const real = previous - (coefficient / 2) * beforePrevious;
+  return [real, Math.sin(radiansPerSample) * beforePrevious];
 }
 
-function hasHarmonics(samples: Float32Array, period: number, harmonics: number[]): boolean {
-  const length = samples.length;
+function createHannWindow(length: number): Float32Array {
+  const { cos, PI } = Math;
+  const weights = new Float32Array(length);
+  for (let index = 0; index < length; index++) weights[index] = 1 - cos((2 * PI * index) / length);
+  return weights;
+}
+
+function createSpectrum(samples: Float32Array, weights: Float32Array, period: number): Spectrum {
+  const length = weights.length;
   const windowed = new Float32Array(length);
-  const cos = Math.cos;
-  const phaseStep = (2 * Math.PI) / length;
   let energy = 0;
   for (let index = 0; index < length; index++) {
-    const sample = samples[index] * (1 - cos(phaseStep * index));
+    const sample = samples[index] * weights[index];
     windowed[index] = sample;
     energy += sample * sample;
   }
   // A Hann-windowed sinusoid that held all the energy would have this spectral power.
   const fullPower = (energy * length) / 3;
-  const getPower = (harmonic: number): number => getSpectralPower(windowed, harmonic / period);
-  return harmonics.some((harmonic) => {
-    const power = getPower(harmonic);
-    if (!(power > MINIMUM_POWER_SHARE * fullPower)) return false;
-    const noisePower = getMean([getPower(harmonic - 0.5), getPower(harmonic + 0.5)]);
-    return power > MINIMUM_PEAK_TO_NOISE_RATIO * noisePower;
-  });
+  return (harmonic) => {
+    const [real, imaginary] = runGoertzel(windowed, (2 * Math.PI * harmonic) / period);
+    const powerShare = (real * real + imaginary * imaginary) / fullPower;
+    return { powerShare, phase: Math.atan2(imaginary, real) };
+  };
+}
+
+function hasPartial(spectrum: Spectrum, partial: number): boolean {
+  const { powerShare } = spectrum(partial);
+  if (!(powerShare > MINIMUM_POWER_SHARE)) return false;
+  const noiseShare = (spectrum(partial - 0.5).powerShare + spectrum(partial + 0.5).powerShare) / 2;
+  return powerShare > MINIMUM_PEAK_TO_NOISE_RATIO * noiseShare;
+}
+
+function getPhaseCoherence(spectra: Spectrum[], partial: number, harmonicNumber: number): number {
+  const differences = spectra.map(
+    (spectrum) =>
+      harmonicNumber * spectrum(partial).phase - partial * spectrum(harmonicNumber).phase,
+  );
+  const length = Math.hypot(getSum(differences.map(Math.cos)), getSum(differences.map(Math.sin)));
+  return length / spectra.length;
 }
 
 /**
- * Returns 2 or 3 when `frequencyHz` is that harmonic of the note from `startSec` to `endSec`, and
- * otherwise 1. YIN reads such a harmonic for the whole of an oboe, bassoon or trombone note whose
+ * Looks for a lower pitch of which `frequencyHz` is the second or third harmonic, from `startSec`
+ * to `endSec`. YIN reads such a harmonic for the whole of an oboe, bassoon or trombone note whose
  * other partials are weak. Those partials still stand out from the noise beside them.
  */
-export function findHarmonicNumber(
-  history: SignalHistory,
+export function findSubharmonic(
+  { samples, sampleRate, startIndex }: SignalHistory,
   startSec: number,
   endSec: number,
   frequencyHz: number,
-): number {
-  const { samples, sampleRate, startIndex } = history;
+): Subharmonic | null {
   const start = Math.max(0, Math.round(startSec * sampleRate) - startIndex);
   const end = Math.round(endSec * sampleRate) - startIndex;
-  const test = SUBHARMONIC_TESTS.find(({ divisor, harmonics }) => {
-    const period = (divisor * sampleRate) / frequencyHz;
+  for (const { harmonicNumber, partials } of SUBHARMONIC_TESTS) {
+    const period = (harmonicNumber * sampleRate) / frequencyHz;
     const periodCount = Math.min(WINDOW_PERIOD_COUNT, Math.floor((end - start) / period));
-    if (periodCount < MINIMUM_PERIOD_COUNT) return false;
-    const length = Math.floor(periodCount * period);
-    // Noise passes the test in one window now and then, but seldom in two.
-    return [end - length, Math.max(start, end - 2 * length)].every((windowStart) =>
-      hasHarmonics(samples.subarray(windowStart, windowStart + length), period, harmonics),
+    if (periodCount < MINIMUM_PERIOD_COUNT) return null;
+    const weights = createHannWindow(Math.floor(periodCount * period));
+    const spectra = WINDOW_POSITIONS.map((position) => {
+      const windowStart = start + Math.floor(position * (end - start - weights.length));
+      return createSpectrum(samples.subarray(windowStart), weights, period);
+    });
+    const foundPartials = partials.filter(
+      (partial) =>
+        spectra.filter((spectrum) => hasPartial(spectrum, partial)).length > spectra.length / 2,
     );
-  });
-  return test?.divisor ?? 1;
+    if (foundPartials.length === 0) continue;
+    const isPhaseLocked = foundPartials.some(
+      (partial) => getPhaseCoherence(spectra, partial, harmonicNumber) >= MINIMUM_PHASE_COHERENCE,
+    );
+    return { harmonicNumber, isPhaseLocked };
+  }
+  return null;
 }

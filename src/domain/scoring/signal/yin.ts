@@ -6,10 +6,10 @@ const CLEAR_DIP_THRESHOLD = 0.1;
 /** Where no dip is clear, as in noise or reverberation, the deepest must be below this value. */
 const WEAK_DIP_THRESHOLD = 0.35;
 /** Noise makes a multiple of the period slightly deeper by chance, so an earlier dip gets slack. */
-const EARLIER_DIP_RATIO = 1.4;
-const EARLIER_DIP_MARGIN = 0.03;
+const EARLIER_DIP_RATIO = 1.3;
+
 /** About this many terms estimate a mean square well enough to find a dip. */
-const TERM_COUNT = 40;
+const TERM_COUNT = 80;
 /** With fewer terms per cycle, a stride could meet the same phase of every cycle. */
 const MINIMUM_TERMS_PER_LAG = 5;
 
@@ -40,7 +40,7 @@ export function interpolateDip(lag: number, before: number, middle: number, afte
 
 function selectDip(dips: Dip[]): Dip | undefined {
   const bestDepth = Math.min(...dips.map((dip) => dip.depth));
-  const depthLimit = Math.max(0, bestDepth) * EARLIER_DIP_RATIO + EARLIER_DIP_MARGIN;
+  const depthLimit = Math.max(0, bestDepth) * EARLIER_DIP_RATIO + CLEAR_DIP_THRESHOLD;
   return dips.find((dip) => dip.depth <= depthLimit);
 }
 
