@@ -6,16 +6,20 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.billing import router as billing_router
+from dev.coach import SwitchableResponder
+from dev.coach import router as coach_router
 from dev.identity import LocalIdentityServer, generate_signing_key
 from dev.inbox import router as inbox_router
 from dev.logins import router as logins_router
 from dev.sample_media.storage import SampleMediaStorage
 from windway.app import create_app
+from windway.coach.responders import create_responder
 from windway.services import Services, create_services
 from windway.settings import Settings
 
 DEV_ROUTERS = (
     billing_router,
+    coach_router,
     inbox_router,
     logins_router,
 )
@@ -24,6 +28,7 @@ DEV_ROUTERS = (
 def create_dev_services(settings: Settings) -> Services:
     return replace(
         create_services(settings),
+        coach_responder=SwitchableResponder(create_responder(settings)),
         media_storage=SampleMediaStorage(settings.media_directory),
     )
 

@@ -12,7 +12,12 @@ from windway.settings import Settings
 
 
 def prepare_database(database_url: str, *, should_reset: bool) -> None:
-    """Create the database if it is missing, after dropping it if `should_reset`, and migrate."""
+    create_database(database_url, should_reset=should_reset)
+    upgrade_database(database_url)
+
+
+def create_database(database_url: str, *, should_reset: bool) -> None:
+    """Create the database if it is missing, after dropping it if `should_reset`."""
     url = make_url(database_url)
     engine = create_database_engine(url.set(database=""), query_timeout_sec=None)
     quoted_name = engine.dialect.identifier_preparer.quote_identifier(url.database or "")
@@ -21,7 +26,6 @@ def prepare_database(database_url: str, *, should_reset: bool) -> None:
             connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name}")
         connection.exec_driver_sql(f"CREATE DATABASE IF NOT EXISTS {quoted_name}")
     engine.dispose()
-    upgrade_database(database_url)
 
 
 def prepare_redis(settings: Settings, *, should_reset: bool) -> None:

@@ -1,6 +1,7 @@
 """Fixtures on a real MySQL and Redis. Each test starts with empty tables."""
 
 import os
+import socket
 from dataclasses import replace
 
 import pytest
@@ -8,6 +9,7 @@ from fastapi.testclient import TestClient
 from sqlmodel import SQLModel
 
 from dev.app import create_dev_services
+from dev.inbox import Inbox
 from dev.settings import create_dev_settings
 from dev.storage import prepare_database, prepare_redis
 from tests.support import ManualClock, Player
@@ -15,6 +17,7 @@ from windway.accounts.linking import complete_sign_in, ensure_account
 from windway.app import create_app
 from windway.database import create_database_engine
 from windway.entitlements.service import grant_entitlement
+from windway.worker import run_worker
 
 DEFAULT_TEST_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/windway_test"
 
@@ -98,3 +101,20 @@ def sign_in(context):
 @pytest.fixture
 def player(sign_in):
     return sign_in()
+
+
+@pytest.fixture
+def smtp_socket():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        yield listener
+
+
+@pytest.fixture
+def inbox(client, context, smtp_socket):
+    """Run a real SMTP server and a real arq worker on the event loop of the test client."""
+    inbox = Inbox()
+    server = client.portal.call(inbox.start_server, smtp_socket)
+    worker = client.portal.start_task_soon(run_worker, context)
+    yield inbox
+    worker.cancel()
+    client.portal.call(server.close)

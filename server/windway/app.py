@@ -14,6 +14,7 @@ from windway.body_limit import BodyLimitMiddleware
 from windway.catalogue.media.router import router as media_router
 from windway.catalogue.publishing.router import router as publishing_router
 from windway.catalogue.router import router as catalogue_router
+from windway.coach.router import router as coach_router
 from windway.context import Context, create_context
 from windway.email_sign_in.router import router as email_sign_in_router
 from windway.entitlements.router import router as entitlements_router
@@ -39,6 +40,7 @@ ROUTERS = (
     oauth_router,
     entitlements_router,
     sync_router,
+    coach_router,
     live_router,
 )
 

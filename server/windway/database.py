@@ -11,7 +11,7 @@ from sqlmodel import Session
 from sqlmodel.sql.sqltypes import UTCDateTime
 
 CONNECT_TIMEOUT_SEC = 3
-QUERY_TIMEOUT_SEC = 15
+QUERY_TIMEOUT_SEC = 10
 POOL_TIMEOUT_SEC = 10
 
 # The server defaults either reject emoji or treat "jose" and "josé" as equal.

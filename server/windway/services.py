@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from windway.catalogue.media.storage import DirectoryMediaStorage, MediaStorage
 from windway.clock import Clock, SystemClock
+from windway.coach.responders import CoachResponder, create_responder
 from windway.mail import Mailer, SmtpMailer
 from windway.oauth.providers import IdentityProviders, create_identity_providers
 from windway.settings import Settings
@@ -15,6 +16,7 @@ class Services:
     mailer: Mailer
     identity_providers: IdentityProviders
     media_storage: MediaStorage
+    coach_responder: CoachResponder
 
 
 def create_services(settings: Settings) -> Services:
@@ -24,5 +26,6 @@ def create_services(settings: Settings) -> Services:
         clock=clock,
         mailer=SmtpMailer(settings),
         identity_providers=create_identity_providers(settings, clock),
+        coach_responder=create_responder(settings),
         media_storage=DirectoryMediaStorage(settings.media_directory),
     )

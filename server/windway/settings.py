@@ -1,11 +1,16 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
 import limits
-from pydantic import AfterValidator, Field, SecretStr, model_validator
+from joserfc.errors import JoseError
+from joserfc.jwk import ECKey
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 PACKAGED_CONTENT_DIRECTORY = Path(__file__).parent / "content"
 # A wheel carries the content. An editable install reads the repository's.
@@ -23,6 +28,22 @@ def validate_rate(rate: str) -> str:
     return rate
 
 
+def validate_database_url(url: str) -> str:
+    with suppress(ArgumentError, ValueError):
+        if make_url(url).database:
+            return url
+    raise ValueError("must have the form mysql://user:password@host:port/database")
+
+
+def validate_private_key(pem: SecretStr) -> SecretStr:
+    try:
+        if pem.get_secret_value():
+            ECKey.import_key(pem.get_secret_value())
+    except (JoseError, ValueError):
+        raise ValueError("must be the PEM text of an elliptic curve key (a .p8 file)") from None
+    return pem
+
+
 # The notation of the `limits` package, such as "5/hour;15/day".
 Rate = Annotated[str, AfterValidator(validate_rate)]
 
@@ -37,7 +58,11 @@ class Settings(BaseSettings):
     # Publishing is disabled without a key.
     editor_key: SecretStr | None = Field(default=None, min_length=MIN_EDITOR_KEY_LENGTH)
 
-    database_url: str = Field(pattern=r"^mysql(\+pymysql)?://", repr=False)
+    database_url: Annotated[
+        str,
+        Field(pattern=r"^mysql(\+pymysql)?://", repr=False),
+        AfterValidator(validate_database_url),
+    ]
     database_pool_size: int = Field(default=10, ge=1)
 
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
@@ -55,7 +80,14 @@ class Settings(BaseSettings):
     apple_client_id: str = ""
     apple_team_id: str = ""
     apple_key_id: str = ""
-    apple_private_key: SecretStr = SecretStr("")
+    apple_private_key: Annotated[SecretStr, AfterValidator(validate_private_key)] = SecretStr("")
+
+    # Without a URL, the coach composes its replies and uses no language model.
+    coach_model_url: HttpUrl | None = None
+    coach_model_name: str = "default"
+    coach_model_key: SecretStr | None = None
+    coach_model_timeout_sec: float = Field(default=25, gt=0)
+    coach_rate_per_account: Rate = "500/day"
 
     # A client is one IP address, which a whole school band may share.
     guest_rate_per_client: Rate = "120/hour"

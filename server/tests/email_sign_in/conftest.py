@@ -1,18 +1,6 @@
-"""A real SMTP server and a real arq worker, on the event loop of the test client."""
-
-import socket
-
 import pytest
 
-from dev.inbox import Inbox
 from tests.support import wait_until
-from windway.worker import run_worker
-
-
-@pytest.fixture
-def smtp_socket():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        yield listener
 
 
 @pytest.fixture
@@ -23,16 +11,6 @@ def rates():
 @pytest.fixture
 def settings_overrides(smtp_socket, rates):
     return {"smtp_port": smtp_socket.getsockname()[1]} | rates
-
-
-@pytest.fixture
-def inbox(client, context, smtp_socket):
-    inbox = Inbox()
-    server = client.portal.call(inbox.start_server, smtp_socket)
-    worker = client.portal.start_task_soon(run_worker, context)
-    yield inbox
-    worker.cancel()
-    client.portal.call(server.close)
 
 
 @pytest.fixture

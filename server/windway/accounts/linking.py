@@ -7,6 +7,7 @@ from windway.accounts.models import Account, generate_id
 from windway.accounts.schemas import SignInResult
 from windway.accounts.service import lock_account
 from windway.accounts.tokens import start_device_session
+from windway.coach.quota import transfer_usage
 from windway.context import Context
 from windway.entitlements.models import Entitlement
 from windway.live.events import publish_event
@@ -45,6 +46,7 @@ def merge_guest(session: Session, guest_id: str, account_id: str) -> None:
     if guest is None:
         return
     transfer_entitlement(session, guest_id, account_id)
+    transfer_usage(session, guest_id, account_id)
     session.delete(guest)
 
 
