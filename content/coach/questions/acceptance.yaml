@@ -8,7 +8,11 @@ questions:
   - [flute, "low C wont speak", low-notes]
   - [flute, "My pads make a clicky sticky noise when I lift my fingers", sticky-keys]
   - [flute, "how do u do vibratto", vibrato]
-  - [flute, "The flute keeps rolling towards me when I play C sharp, how should I hold it?", posture]
+  - [
+      flute,
+      "The flute keeps rolling towards me when I play C sharp, how should I hold it?",
+      posture,
+    ]
   - [flute, "I feel dizzy when I play for more than a minute", safety]
   - [flute, "My director wants me to play piccolo next semester, is it very different?", doubling]
   - [oboe, "how long should i soak my reed", reed-care]

@@ -1,0 +1,1 @@
+"""One module per kind of answer. Each returns an `Answer`."""

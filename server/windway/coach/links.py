@@ -1,0 +1,76 @@
+"""The links under a reply: preset exercises, and a lesson from the published catalogue."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import get_args
+
+from sqlmodel import Session, select
+
+from windway.catalogue.models import LessonRow
+from windway.coach.answers.answer import Answer
+from windway.coach.answers.wording import format_scale_name
+from windway.coach.player import Player, shift_exercise
+from windway.coach.schemas import CoachExerciseLink, CoachLessonLink, CoachLink
+from windway.music.exercises import ExercisePreset
+from windway.music.notes import format_accidentals
+from windway.music.ranges import validate_preset_range
+from windway.music.types import Instrument, Level
+
+
+@dataclass(frozen=True)
+class LessonTitle:
+    id: str
+    title: str
+    level: str
+
+
+def list_lessons(session: Session, instrument: Instrument) -> list[LessonTitle]:
+    rows = session.exec(
+        select(LessonRow.id, LessonRow.title, LessonRow.level)
+        .where(LessonRow.instrument == instrument)
+        .order_by("order")
+    )
+    return [LessonTitle(*row) for row in rows]
+
+
+def create_links(answer: Answer, player: Player, lessons: Sequence[LessonTitle]) -> list[CoachLink]:
+    links: list[CoachLink] = []
+    for exercise in answer.exercises:
+        try:
+            validate_preset_range(exercise, player.transposition)
+        except ValueError:
+            continue
+        preset = shift_exercise(exercise, -player.clef_shift)
+        label = _format_label(exercise)
+        links.append(CoachExerciseLink(kind="exercise", exercise=preset, label=label))
+    if lesson := _find_lesson(answer.lesson_words, player, lessons):
+        links.append(CoachLessonLink(kind="lesson", lesson_id=lesson.id, label=lesson.title))
+    return links
+
+
+def _format_label(exercise: ExercisePreset) -> str:
+    if exercise.kind == "longTone":
+        return f"Long tone · {format_accidentals(exercise.note)}, {exercise.duration_sec} s"
+    return f"Scale · {format_scale_name(exercise)}, {exercise.tempo} BPM"
+
+
+def _find_lesson(
+    lesson_words: Sequence[str], player: Player, lessons: Sequence[LessonTitle]
+) -> LessonTitle | None:
+    """Return the lesson nearest the player's level whose title has one of `lesson_words`.
+
+    An earlier word wins within a level. A lesson two levels above the player is left out.
+    """
+    analyzer = player.knowledge.analyzer
+    levels = get_args(Level)
+    phrases = [set(analyzer.extract_terms(words)) for words in lesson_words]
+    candidates = []
+    for lesson in lessons:
+        levels_above = levels.index(lesson.level) - levels.index(player.context.level)
+        title_terms = set(analyzer.extract_terms(lesson.title))
+        candidates += [
+            ((abs(levels_above), index), lesson)
+            for index, phrase in enumerate(phrases)
+            if phrase <= title_terms and levels_above <= 1
+        ]
+    return min(candidates, key=lambda candidate: candidate[0])[1] if candidates else None
