@@ -25,6 +25,7 @@ _NOTES_PER_BEAT = {"quarter": 1, "eighth": 2}
 
 @dataclass(frozen=True)
 class Tone:
+    note_index: int
     sounding_midi: int
     start_sec: float
     duration_sec: float
@@ -34,11 +35,12 @@ class Tone:
 class Script:
     duration_sec: int
     caption: str
+    written_notes: list[int]
     tones: list[Tone]
 
 
 def create_script(lesson: AuthoredLesson, instruments: InstrumentTable) -> Script:
-    """Plan the video. An exercise that is too long for it is played faster."""
+    """Plan the video. A long exercise is played faster, and a short one is repeated."""
     transposition = instruments.get_default_transposition(lesson.instrument)
     caption, written_notes, note_duration_sec = _plan_notes(lesson, transposition)
     margins_sec = 2 * SILENT_MARGIN_SEC
@@ -46,16 +48,21 @@ def create_script(lesson: AuthoredLesson, instruments: InstrumentTable) -> Scrip
     playing_sec = min(len(written_notes) * note_duration_sec, max_playing_sec)
     note_duration_sec = playing_sec / len(written_notes)
     reading_sec = sum(map(len, lesson.practice_steps)) / READING_CHARACTERS_PER_SEC
-    duration_sec = math.ceil(max(playing_sec + margins_sec, TITLE_DURATION_SEC + reading_sec))
+    required_sec = math.ceil(max(playing_sec + margins_sec, TITLE_DURATION_SEC + reading_sec))
+    duration_sec = min(max(required_sec, MIN_DURATION_SEC), MAX_DURATION_SEC)
+    repetition_sec = SILENT_MARGIN_SEC + playing_sec
+    repetition_count = int((duration_sec - SILENT_MARGIN_SEC) / repetition_sec)
     tones = [
         Tone(
+            note_index=index,
             sounding_midi=written_midi + transposition.sounding_offset,
-            start_sec=SILENT_MARGIN_SEC + index * note_duration_sec,
+            start_sec=SILENT_MARGIN_SEC + repetition * repetition_sec + index * note_duration_sec,
             duration_sec=note_duration_sec,
         )
+        for repetition in range(repetition_count)
         for index, written_midi in enumerate(written_notes)
     ]
-    return Script(min(max(duration_sec, MIN_DURATION_SEC), MAX_DURATION_SEC), caption, tones)
+    return Script(duration_sec, caption, written_notes, tones)
 
 
 def _plan_notes(

@@ -42,10 +42,10 @@ def render_frames(lesson: AuthoredLesson, script: Script) -> Iterator[Image.Imag
     note_centers = _get_note_centers(script)
 
     @lru_cache(maxsize=1)
-    def compose_frame(slide_index: int, opacity: float, tone_index: int | None) -> Image.Image:
+    def compose_frame(slide_index: int, opacity: float, note_index: int | None) -> Image.Image:
         frame = Image.blend(slides[max(slide_index - 1, 0)], slides[slide_index], opacity)
-        if tone_index is not None:
-            center = note_centers[tone_index]
+        if note_index is not None:
+            center = note_centers[note_index]
             draw_mask(frame, create_notehead_mask(40), center, TEXT_COLOR, opacity=0.2)
             draw_mask(frame, create_notehead_mask(22), center, TEXT_COLOR, opacity=1)
         return frame
@@ -57,13 +57,13 @@ def render_frames(lesson: AuthoredLesson, script: Script) -> Iterator[Image.Imag
         if time_sec >= TITLE_DURATION_SEC:
             step_index, elapsed_sec = divmod(time_sec - TITLE_DURATION_SEC, step_duration_sec)
             slide_index, opacity = int(step_index) + 1, min(elapsed_sec / CROSSFADE_SEC, 1)
-        yield compose_frame(slide_index, opacity, _find_tone_index(script, time_sec))
+        yield compose_frame(slide_index, opacity, _find_note_index(script, time_sec))
 
 
-def _find_tone_index(script: Script, time_sec: float) -> int | None:
-    for index, tone in enumerate(script.tones):
+def _find_note_index(script: Script, time_sec: float) -> int | None:
+    for tone in script.tones:
         if 0 <= time_sec - tone.start_sec < tone.duration_sec:
-            return index
+            return tone.note_index
     return None
 
 
@@ -108,8 +108,8 @@ def _render_background(lesson: AuthoredLesson, script: Script) -> Image.Image:
 
 
 def _get_note_centers(script: Script) -> list[tuple[float, float]]:
-    """Spread the tones along the staff. Heights show the melody's contour, not its notation."""
-    pitches = [tone.sounding_midi for tone in script.tones]
+    """Spread the notes along the staff. Heights show the melody's contour, not its notation."""
+    pitches = script.written_notes
     middle_pitch = (max(pitches) + min(pitches)) / 2
     pixels_per_semitone = 4 * STAFF.line_spacing / max(max(pitches) - min(pitches), 1)
     spacing_px = min(NOTE_AREA_WIDTH_PX / len(pitches), MAX_NOTE_SPACING_PX)

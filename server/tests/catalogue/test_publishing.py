@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import event
 from sqlalchemy.exc import OperationalError
 
+from dev.sample_records import build_progress
 from tests.catalogue.factories import (
     EDITOR_HEADERS,
     compute_content_key,
@@ -12,6 +13,7 @@ from tests.catalogue.factories import (
     write_video,
 )
 from tests.support import get_error
+from tests.sync.support import SyncDevice
 from windway.catalogue.media.limits import MAX_VIDEO_BYTES
 
 UNKNOWN_VIDEO_KEY = f"{'0' * 64}.mp4"
@@ -134,6 +136,16 @@ def test_reordered_lessons_keep_their_ids(publish_lessons, list_ids):
     publish_lessons([create_lesson(2, id="first"), create_lesson(1, id="second")])
 
     assert list_ids() == ["second", "first"]
+
+
+def test_progress_outlives_a_withdrawn_lesson(client, player, publish_lessons):
+    publish_lessons([create_lesson(1)])
+    device = SyncDevice(client, player)
+    device.push(lessonProgress=[build_progress(lessonId="trumpet-1", watchedSec=90)])
+
+    publish_lessons([create_lesson(2)], allowWithdrawals=True).raise_for_status()
+
+    assert device.pull_single("lessonProgress")["watchedSec"] == 90
 
 
 def test_withdrawal_needs_permission(publish_lessons, list_ids):

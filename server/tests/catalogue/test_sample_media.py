@@ -7,6 +7,7 @@ import numpy as np
 import pytest
 
 from dev.sample_media import storage
+from dev.sample_media.script import create_script
 from dev.seeding import seed_catalogue
 from tests.catalogue.factories import create_lesson
 from windway.catalogue.lessons import ManifestLesson
@@ -25,6 +26,12 @@ def test_seeding_publishes_the_curriculum_without_rendering(lessons, settings):
 
 def test_samples_last_12_to_20_seconds(lessons):
     assert {lesson["durationSec"] for lesson in lessons} <= set(range(12, 21))
+
+
+def test_every_sample_has_tones_that_end_within_it(lessons, instruments):
+    for lesson in lessons:
+        script = create_script(ManifestLesson(**lesson), instruments)
+        assert script.tones[-1].start_sec + script.tones[-1].duration_sec < script.duration_sec
 
 
 def test_sample_video_is_playable_and_has_the_listed_duration(client, lessons, tmp_path):

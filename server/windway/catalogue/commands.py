@@ -124,7 +124,7 @@ def _upload_files(client: PublishingClient, uploads: list[LocalFile]) -> None:
     with _create_progress(DownloadColumn(binary_units=True), TransferSpeedColumn()) as progress:
         for number, upload in enumerate(uploads, start=1):
             label = f"Uploading {number} of {len(uploads)}"
-            task = progress.add_task(label)
+            task = progress.add_task(label, total=upload.info.size_bytes)
             try:
                 with progress.open(upload.path, "rb", task_id=task) as file:
                     client.upload_file(upload.info.key, file)

@@ -1,6 +1,4 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Header, Request, Response
+from fastapi import APIRouter, Request, Response
 
 from windway.accounts.dependencies import BearerCredentials, find_caller
 from windway.catalogue.media.signing import create_stream
@@ -17,18 +15,16 @@ router = APIRouter(tags=["catalogue"])
     "/catalogue",
     response_model=Catalogue,
     responses={304: {"description": "If-None-Match has the current ETag."}},
+    openapi_extra={
+        "parameters": [{"name": "if-none-match", "in": "header", "schema": {"type": "string"}}]
+    },
 )
-async def get_catalogue(
-    request: Request,
-    instrument: Instrument | None = None,
-    if_none_match: Annotated[str, Header()] = "",
-) -> Response:
+async def get_catalogue(request: Request, instrument: Instrument | None = None) -> Response:
     """List the lessons of `instrument`, or of every instrument. It needs no token."""
+    # Every app launch calls this route, and each injected parameter lowers its request rate.
     context = await get_context(request)
     snapshot = await context.catalogue_cache.get_snapshot()
-    return create_catalogue_response(
-        snapshot.catalogues[instrument], if_none_match, request.headers.get("accept-encoding", "")
-    )
+    return create_catalogue_response(snapshot.catalogues[instrument], request.headers)
 
 
 @router.get("/lessons/{lesson_id}/stream")

@@ -6,6 +6,7 @@ A value that has no canonical form is returned as typed, so that validation can 
 import re
 import unicodedata
 from collections.abc import Callable
+from functools import cache
 from typing import get_args
 
 from windway.catalogue.lessons import Category
@@ -30,6 +31,7 @@ def fold_text(text: str) -> str:
     return "".join(character for character in decomposed if not unicodedata.combining(character))
 
 
+@cache
 def fold_keyword(text: str) -> str:
     """Return one form for `videoPath`, `Video Path`, `video_path` and `video-path`."""
     return _ID_SEPARATORS.sub("", fold_text(text))

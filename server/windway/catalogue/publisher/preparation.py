@@ -5,7 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
-from uuid import uuid4
+from tempfile import mkdtemp
 
 from windway.catalogue.lessons import PublishedLesson
 from windway.catalogue.manifest.entries import ManifestEntry
@@ -102,6 +102,7 @@ def _find_thumbnail(media_directory: MediaDirectory, thumb_path: str | None) -> 
 
 
 def _generate_thumbnail(video_path: Path, thumbnail_directory: Path) -> LocalFile:
-    path = thumbnail_directory / f"{uuid4().hex}.jpg"
+    # Videos in different directories can share a name.
+    path = Path(mkdtemp(dir=thumbnail_directory)) / f"{video_path.stem}.jpg"
     extract_thumbnail(video_path, path)
     return LocalFile(path, probe_thumbnail(path))
