@@ -1,5 +1,10 @@
 import { convertMidiToHz, SEMITONES_PER_OCTAVE } from "./pitch";
-import { createDecimator, MAXIMUM_CHUNK_LENGTH, type SignalHistory } from "./signal/decimator";
+import {
+  createDecimator,
+  getRecentPower,
+  MAXIMUM_CHUNK_LENGTH,
+  type SignalHistory,
+} from "./signal/decimator";
 import { findSubharmonic } from "./signal/fundamental";
 import { REFINEMENT_LENGTH, refinePeriod, type PeriodEstimate } from "./signal/refinement";
 import { searchPeriod, type SearchRange } from "./signal/yin";
@@ -42,6 +47,9 @@ const READING_FRAME_COUNT = 10;
 const MINIMUM_READING_FRAME_COUNT = 6;
 /** About 85 cents: frames further from the median belong to another note. */
 const READING_TOLERANCE = 0.05;
+/** -66 dBFS. Below it the needle would follow hum. Scoring has no absolute threshold. */
+const MINIMUM_READING_POWER = 10 ** -6.6;
+const READING_LEVEL_SEC = 0.04;
 const HARMONIC_CHECK_SEC = 0.3;
 
 /** Creates a streaming pitch tracker whose memory use does not grow with time. */
@@ -114,6 +122,7 @@ export function createPitchTracker(options: PitchTrackerOptions): PitchTracker {
   }
 
   function getCurrentFrequencyHz(): number | null {
+    if (getRecentPower(history, READING_LEVEL_SEC) < MINIMUM_READING_POWER) return null;
     const voicedHz = recentFrames.flatMap((frame) => frame.frequencyHz ?? []);
     const medianHz = getMedian(voicedHz);
     // The tracker can alternate between a note and its second harmonic.
@@ -124,7 +133,7 @@ export function createPitchTracker(options: PitchTrackerOptions): PitchTracker {
     const trackedHz = getMean(agreeingHz);
     const endSec = history.endIndex / history.sampleRate;
     const subharmonic = findSubharmonic(history, endSec - HARMONIC_CHECK_SEC, endSec, trackedHz);
-    if (!subharmonic?.isPhaseLocked) return trackedHz;
+    if (!subharmonic?.isLikely) return trackedHz;
     const fundamentalHz = trackedHz / subharmonic.harmonicNumber;
     return fundamentalHz >= minimumHz ? fundamentalHz : trackedHz;
   }

@@ -4,6 +4,7 @@ import { createPitchTracker, type PitchTracker } from "../pitchTracker";
 import { createOscillation, createScalePlan, expectWithin } from "./testAnalysis";
 import {
   A4_HZ,
+  addHum,
   addNoise,
   addTone,
   createRecording,
@@ -91,6 +92,21 @@ test("noise gives no reading", () => {
   const recording = createRecording(5);
   addNoise(recording, 0);
   expect(new Set(readMidi(createTracker(22, 72), recording.samples))).toEqual(new Set([null]));
+});
+
+test("faint hum gives no reading", () => {
+  const recording = createRecording(1);
+  addHum(recording, 60, -50);
+  expect(readMidi(createTracker(22, 72), recording.samples).at(-1)).toBeNull();
+});
+
+test("a faint resonance near the octave below a flute's note does not lower the reading", () => {
+  const recording = createRecording(2);
+  addTone(recording, { startSec: 0, durationSec: 3, midi: 84, harmonics: [1, 0.2] });
+  addTone(recording, { startSec: 0, durationSec: 3, midi: 71.9, harmonics: [0.04] });
+  readMidi(createTracker(59, 98), recording.samples)
+    .slice(3)
+    .forEach((midi) => expectWithin(midi, 84, 0.02));
 });
 
 test("a note after 30 s of audio reads as well as the first", () => {

@@ -14,6 +14,7 @@ import {
   addHum,
   addNoise,
   addSpeech,
+  addTone,
   createRecording,
   listScaleMidi,
 } from "./testSignals";
@@ -80,6 +81,7 @@ describe.each([
     const recording = createRecording(9);
     addHum(recording, mainsHz, -6);
     addNoise(recording, -40);
+    recording.samples.fill(0, 0, 10_000);
     expect(analyzeRecording(createPlan(midi), recording)).toEqual(REJECTED);
   });
 
@@ -102,6 +104,13 @@ describe("playing over interference", () => {
     const recording = renderPerformance(plan, () => ({ midi: 69, a4Hz: 50 }));
     addHum(recording, 50, -26);
     expect(scoreRecording(plan, recording).noteResults[0].status).toBe("detected");
+  });
+
+  test("a note at the pitch of hum is scored when a noise gate silences the rests", () => {
+    const recording = createRecording(5);
+    addTone(recording, { startSec: 0.4, durationSec: 4, midi: 69, a4Hz: 100 });
+    const result = scoreRecording(createLongTonePlan({ expectedMidi: [43] }), recording);
+    expect(result.noteResults[0].status).toBe("detected");
   });
 
   test("hum does not fill in a missing note", () => {

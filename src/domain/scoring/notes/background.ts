@@ -8,7 +8,7 @@ const MAINS_TOLERANCE_CENTS = 4;
 /** Noise scatters the measured pitch of hum, so the tolerance grows with aperiodicity. */
 const MAINS_TOLERANCE_CENTS_PER_APERIODICITY = 300;
 const FLOOR_WINDOW_SEC = 0.1;
-/** Quieter than 16-bit quantisation noise: a dropout, which says nothing about the room. */
+/** Quieter than 16-bit quantisation noise. */
 const DIGITAL_SILENCE_POWER = 1e-12;
 /** 6 dB. */
 const MAXIMUM_HUM_TO_FLOOR_RATIO = 4;
@@ -28,13 +28,11 @@ function getFloorPower(envelope: Envelope): number {
   for (let timeSec = 0; timeSec < envelope.getDurationSec(); timeSec += FLOOR_WINDOW_SEC) {
     powers.push(envelope.getPower(timeSec, FLOOR_WINDOW_SEC));
   }
-  // A window beside a dropout is partly silent too.
-  const isAudible = (power = Infinity): boolean => power > DIGITAL_SILENCE_POWER;
-  return powers.reduce((floorPower, power, index) => {
-    const isWhole =
-      isAudible(powers[index - 1]) && isAudible(power) && isAudible(powers[index + 1]);
-    return isWhole ? Math.min(floorPower, power) : floorPower;
-  }, Infinity);
+  // A stream can start with zeros, and the window in which they end is partly silent too.
+  const firstAudibleIndex = powers.findIndex((power) => power > DIGITAL_SILENCE_POWER);
+  return powers
+    .slice(firstAudibleIndex + 1)
+    .reduce((floor, power) => Math.min(floor, power), Infinity);
 }
 
 function hasMainsPitch({ frames, trackedMidi }: Segment, a4Hz: number): boolean {

@@ -80,7 +80,7 @@ function inspectFrames(
     frames,
     trackedMidi,
     fundamentalMidi: trackedMidi - convertRatioToSemitones(subharmonic?.harmonicNumber ?? 1),
-    isFundamentalLikely: subharmonic?.isPhaseLocked ?? false,
+    isFundamentalLikely: subharmonic?.isLikely ?? false,
     pitchChangeSec,
   };
 }

@@ -17,6 +17,15 @@ const HISTORY_SEC = 1.5;
 /** Larger output comes only from corrupt input, which would stay in the recursive filter. */
 const MAXIMUM_VALID_SAMPLE = 1000;
 
+export function getRecentPower(history: SignalHistory, durationSec: number): number {
+  const { samples, sampleRate, startIndex, endIndex } = history;
+  const length = Math.round(durationSec * sampleRate);
+  const end = endIndex - startIndex;
+  let energy = 0;
+  for (let index = end - length; index < end; index++) energy += samples[index] * samples[index];
+  return energy / length;
+}
+
 /**
  * Lowers the sample rate by `factor`. A triangular window limits aliasing, a [1 2 1] kernel
  * removes what is near the new Nyquist frequency and would spoil interpolation between lags, and

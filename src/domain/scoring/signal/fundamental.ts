@@ -1,14 +1,14 @@
-import { getSum } from "../statistics";
+import { getMean, getSum } from "../statistics";
 import type { SignalHistory } from "./decimator";
 
 export type Subharmonic = {
   /** The tracked frequency is this harmonic of the lower pitch. */
   harmonicNumber: number;
   /**
-   * True when the lower pitch's partials keep their phase against the tracked one, as the partials
-   * of one note do. Hum, and the breath noise that rings an octave below a flute's note, do not.
+   * True when the lower pitch's partials are strong, or keep their phase against the tracked one as
+   * the partials of one note do. Hum and the breath noise an octave under a flute's note do neither.
    */
-  isPhaseLocked: boolean;
+  isLikely: boolean;
 };
 
 /** Spectral power as a share of the window's whole power, and phase in radians. */
@@ -27,6 +27,8 @@ const MINIMUM_PERIOD_COUNT = 4;
 const WINDOW_POSITIONS = [0.15, 0.33, 0.6, 0.82, 1];
 /** -35 dB: weaker partials are not heard as the pitch. */
 const MINIMUM_POWER_SHARE = 10 ** -3.5;
+/** -19 dB. */
+const STRONG_POWER_SHARE = 10 ** -1.9;
 const MINIMUM_PEAK_TO_NOISE_RATIO = 10;
 /** Length of the mean unit vector of the phase differences: 1 when they are all equal. */
 const MINIMUM_PHASE_COHERENCE = 0.9;
@@ -113,10 +115,12 @@ export function findSubharmonic(
         spectra.filter((spectrum) => hasPartial(spectrum, partial)).length > spectra.length / 2,
     );
     if (foundPartials.length === 0) continue;
-    const isPhaseLocked = foundPartials.some(
-      (partial) => getPhaseCoherence(spectra, partial, harmonicNumber) >= MINIMUM_PHASE_COHERENCE,
+    const isLikely = foundPartials.some(
+      (partial) =>
+        getMean(spectra.map((spectrum) => spectrum(partial).powerShare)) >= STRONG_POWER_SHARE ||
+        getPhaseCoherence(spectra, partial, harmonicNumber) >= MINIMUM_PHASE_COHERENCE,
     );
-    return { harmonicNumber, isPhaseLocked };
+    return { harmonicNumber, isLikely };
   }
   return null;
 }

@@ -1,5 +1,8 @@
 import type { SignalHistory } from "./decimator";
 
+/** Noise leaves equal residuals. A weight above 1 gives a noisy gap to the previous note. */
+const NEXT_RESIDUAL_WEIGHT = 1.4;
+
 /**
  * Returns the time from `startSec` to `endSec` at which `previousHz` gives way to `nextHz`, or
  * null when that audio has left the history.
@@ -24,6 +27,7 @@ export function findPitchChangeSec(
   const end = Math.round(endSec * sampleRate) - startIndex;
   if (start <= previousLag) return null;
 
+  const nextWeight = NEXT_RESIDUAL_WEIGHT;
   let cost = 0;
   let minimumCost = 0;
   let changeIndex = start;
@@ -35,7 +39,7 @@ export function findPitchChangeSec(
     const newerSample = samples[index + nextLag + 1];
     const previousResidual = sample - oldSample - previousFraction * (olderSample - oldSample);
     const nextResidual = sample - newSample - nextFraction * (newerSample - newSample);
-    cost += previousResidual * previousResidual - nextResidual * nextResidual;
+    cost += previousResidual * previousResidual - nextWeight * nextResidual * nextResidual;
     if (cost < minimumCost) {
       minimumCost = cost;
       changeIndex = index;

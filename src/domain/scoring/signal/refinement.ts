@@ -1,5 +1,3 @@
-import { interpolateDip } from "./yin";
-
 export type PeriodEstimate = {
   /** In samples. */
   period: number;
@@ -11,6 +9,25 @@ export type PeriodEstimate = {
 export const REFINEMENT_LENGTH = 100;
 const MAXIMUM_STEP_COUNT = 4;
 const MAXIMUM_APERIODICITY = 0.35;
+
+/**
+ * Fits a cosine through the correlations at `lag - 1`, `lag` and `lag + 1`. That is the shape of
+ * the peak, where a parabola would pull the result toward the nearest whole lag.
+ */
+function interpolatePeak(
+  lag: number,
+  before: number,
+  middle: number,
+  after: number,
+): PeriodEstimate | null {
+  if (!(Math.abs(before + after) < 2 * middle)) return null;
+  const radiansPerLag = Math.acos((before + after) / (2 * middle));
+  const phase = Math.atan((after - before) / (2 * middle * Math.sin(radiansPerLag)));
+  return {
+    period: lag + phase / radiansPerLag,
+    aperiodicity: Math.max(0, 1 - middle / Math.cos(phase)),
+  };
+}
 
 /** Descends from `initialLag` to the nearest minimum of the difference function. */
 function findNearestDip(
@@ -42,8 +59,7 @@ function findNearestDip(
       current = later;
     }
     if (middle < before && middle <= after) {
-      const dip = interpolateDip(lag, before, middle, after);
-      return { period: dip.lag, aperiodicity: Math.max(0, dip.depth / energy) };
+      return interpolatePeak(lag, 1 - before / energy, 1 - middle / energy, 1 - after / energy);
     }
     lag += before < after ? -1 : 1;
   }
@@ -63,7 +79,7 @@ export function refinePeriod(
   const periodCount = Math.ceil(REFINEMENT_LENGTH / approximatePeriod);
   const windowLength = Math.round(periodCount * approximatePeriod);
   const single = findNearestDip(samples, center, approximatePeriod, windowLength);
-  if (!single || single.aperiodicity > MAXIMUM_APERIODICITY) return null;
+  if (!single || !(single.aperiodicity <= MAXIMUM_APERIODICITY)) return null;
   if (periodCount === 1) return single;
   const multiple = findNearestDip(samples, center, periodCount * single.period, windowLength);
   if (!multiple) return single;

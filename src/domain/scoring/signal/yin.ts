@@ -33,7 +33,7 @@ function getMeanSquareDifference(
 }
 
 /** Fits a parabola through the values at `lag - 1`, `lag` and `lag + 1`. */
-export function interpolateDip(lag: number, before: number, middle: number, after: number): Dip {
+function interpolateDip(lag: number, before: number, middle: number, after: number): Dip {
   const offset = (before - after) / (2 * (before - 2 * middle + after));
   return { lag: lag + offset, depth: middle - ((before - after) * offset) / 4 };
 }
