@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
+import { NativeDatePicker } from "@/src/components/manual-log/NativeDatePicker";
 import type { Adapters } from "@/src/services/appServices";
 import { secureTokenStore } from "@/src/services/auth/secureTokenStore";
 import { systemClock } from "@/src/services/clock";
@@ -9,8 +10,10 @@ import { openExpoSqliteConnection } from "@/src/storage/expoSqliteConnection";
 
 import { createDevAudioServices } from "./audio";
 import { createFakeBilling } from "./billing.fake";
+import { BrowserDatePicker } from "./browser/BrowserDatePicker";
 import { browserNetworkStatus } from "./browser/browserNetworkStatus";
 import { browserTokenStore } from "./browser/browserTokenStore";
+import { createTestProviders } from "./testLogins";
 
 const isBrowser = Platform.OS === "web";
 
@@ -27,7 +30,9 @@ export function createDevAdapters(): Adapters {
     clock: systemClock,
     networkStatus: isBrowser ? browserNetworkStatus : createNetInfoNetworkStatus(),
     tokenStore: isBrowser ? browserTokenStore : secureTokenStore,
+    DatePicker: isBrowser ? BrowserDatePicker : NativeDatePicker,
     openConnection: openExpoSqliteConnection,
     createBilling: createFakeBilling,
+    createIdentityProviders: createTestProviders,
   };
 }

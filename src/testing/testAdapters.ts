@@ -7,10 +7,10 @@ import { NOW } from "./fixtures";
 import { openSqlJsConnection } from "./sqlJsConnection";
 
 export function createMemoryTokenStore(): TokenStore {
-  let storedToken: string | null = null;
+  const tokens = new Map<string, string | null>();
   return {
-    read: async () => storedToken,
-    write: async (token) => void (storedToken = token),
+    read: async (kind) => tokens.get(kind) ?? null,
+    write: async (kind, token) => void tokens.set(kind, token),
   };
 }
 
@@ -41,8 +41,10 @@ export async function createTestAdapters(overrides: Partial<Adapters> = {}): Pro
       findUri: () => null,
       delete: async () => undefined,
     },
+    DatePicker: () => null,
     openConnection: async () => connection,
     createBilling: createServerBilling,
+    createIdentityProviders: () => [],
     ...overrides,
   };
 }

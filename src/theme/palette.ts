@@ -31,6 +31,14 @@ const NEUTRAL_COLORS = {
     danger: "#B3261E",
     dangerSoft: "#FBE6E3",
     scrim: "#1C1B2280",
+    /** One chart colour per session type. */
+    scaleMark: "#2B4FB8",
+    longToneMark: "#C27C0E",
+    repertoireMark: "#0F7B84",
+    lessonMark: "#8A3A62",
+    etudesMark: "#5E9436",
+    ensembleMark: "#D1543F",
+    otherMark: "#7C7987",
   },
   dark: {
     background: "#131217",
@@ -47,6 +55,13 @@ const NEUTRAL_COLORS = {
     danger: "#FFA69E",
     dangerSoft: "#3F2424",
     scrim: "#000000A6",
+    scaleMark: "#8FA9FF",
+    longToneMark: "#F0BA62",
+    repertoireMark: "#4FC4CC",
+    lessonMark: "#E08FC0",
+    etudesMark: "#A5D178",
+    ensembleMark: "#F5836E",
+    otherMark: "#9794A3",
   },
 };
 
