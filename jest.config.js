@@ -24,6 +24,9 @@ const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["**/*.test.tsx", "**/*.native.test.ts"],
+  setupFiles: [
+    "<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js",
+  ],
   setupFilesAfterEnv: ["<rootDir>/src/testing/setupNative.ts"],
 });
 

@@ -1,9 +1,11 @@
-import type { TokenStore } from "@/src/services/auth/tokenStore";
+import type { TokenKind, TokenStore } from "@/src/services/auth/tokenStore";
 
-const TOKEN_KEY = "windway.token";
+const getKey = (kind: TokenKind): string => `windway.${kind}Token`;
 
 export const browserTokenStore: TokenStore = {
-  read: async () => localStorage.getItem(TOKEN_KEY),
-  write: async (token) =>
-    token === null ? localStorage.removeItem(TOKEN_KEY) : localStorage.setItem(TOKEN_KEY, token),
+  read: async (kind) => localStorage.getItem(getKey(kind)),
+  write: async (kind, token) =>
+    token === null
+      ? localStorage.removeItem(getKey(kind))
+      : localStorage.setItem(getKey(kind), token),
 };

@@ -7,6 +7,7 @@ import { Sheet } from "@/src/components/ui/Sheet";
 import { useTheme } from "@/src/theme/useTheme";
 
 import { MICROPHONE_MODES, useMicrophoneMode } from "../audio/microphoneMode";
+import { AccountSection } from "./AccountSection";
 import { HistorySection } from "./HistorySection";
 import { ModeField } from "./ModeField";
 import { PremiumSection } from "./PremiumSection";
@@ -37,6 +38,7 @@ export function DevMenu() {
           onChange={(mode) => useMicrophoneMode.setState({ mode })}
         />
         <PremiumSection onDone={closeMenu} />
+        <AccountSection onDone={closeMenu} />
         <HistorySection onDone={closeMenu} />
       </Sheet>
     </>

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
-import { GUEST_ACCOUNT, type Account } from "@/src/services/auth/authService";
+import { GUEST_ACCOUNT, isLinkedAccount, type Account } from "@/src/domain/account";
 import type { AccountScope } from "@/src/storage/database";
 
 import { useServices } from "./useServices";
@@ -9,6 +9,11 @@ import { useServices } from "./useServices";
 /** Null until the player has signed in or continued as a guest. */
 export function useAccount(): Account | null {
   return useStore(useServices().auth.state, (state) => state.account);
+}
+
+/** False for a guest. */
+export function useIsLinked(): boolean {
+  return isLinkedAccount(useAccount());
 }
 
 export function useAccountScope(): AccountScope {

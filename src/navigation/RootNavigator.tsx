@@ -16,6 +16,7 @@ import { SetupScreen } from "@/src/components/setup/SetupScreen";
 import { EmailCodeScreen } from "@/src/components/sign-in/EmailCodeScreen";
 import { EmailSignInScreen } from "@/src/components/sign-in/EmailSignInScreen";
 import { LinkAccountScreen } from "@/src/components/sign-in/LinkAccountScreen";
+import { RestoreScreen } from "@/src/components/sign-in/RestoreScreen";
 import { TunerScreen } from "@/src/components/tuner/TunerScreen";
 import { WelcomeScreen } from "@/src/components/welcome/WelcomeScreen";
 import { useTheme } from "@/src/theme/useTheme";
@@ -25,7 +26,9 @@ import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootParams>();
 
-type Props = { stage: "welcome" | "setup" | "main" };
+export type Stage = "welcome" | "restore" | "setup" | "main";
+
+type Props = { stage: Stage };
 
 /** With inline requires, `getComponent` leaves a screen's modules unevaluated until it opens. */
 export function RootNavigator({ stage }: Props) {
@@ -36,6 +39,7 @@ export function RootNavigator({ stage }: Props) {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stage === "welcome" && <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />}
+        {stage === "restore" && <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />}
         {stage === "setup" && <Stack.Screen name="Setup" getComponent={() => SetupScreen} />}
         {stage === "main" && (
           <Stack.Group>

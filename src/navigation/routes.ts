@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { DrillKind } from "@/src/domain/drills/types";
 import type { Exercise, LongToneExercise, ScaleExercise } from "@/src/domain/music/exercise";
 import type { Instrument } from "@/src/domain/music/instruments";
 
@@ -17,7 +18,8 @@ export type RootParams = {
   /** Sign-in for a guest who is linking an account. */
   LinkAccount: undefined;
   EmailSignIn: undefined;
-  EmailCode: { email: string };
+  EmailCode: { email: string; codeLength: number; expiresInSec: number };
+  Restore: undefined;
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** Without `exercise`, the screen opens with the player's last settings. */
@@ -31,7 +33,7 @@ export type RootParams = {
   ManualLog: { sessionId: string } | undefined;
   LessonPlayer: { instrument: Instrument; lessonId: string };
   Companion: undefined;
-  Drill: { kind: "theory" | "ear" | "solfege" };
+  Drill: { kind: DrillKind };
   Paywall: undefined;
   Settings: undefined;
   Licences: undefined;

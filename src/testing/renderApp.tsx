@@ -1,9 +1,9 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
 
 import { App } from "@/src/App";
+import { GUEST_ACCOUNT } from "@/src/domain/account";
 import type { ProfileSettings } from "@/src/domain/records";
 import { createAppServices, type Adapters } from "@/src/services/appServices";
-import { GUEST_ACCOUNT } from "@/src/services/auth/authService";
 import { writeEntitlement } from "@/src/services/billing/entitlementCache";
 import type { AccountScope } from "@/src/storage/database";
 import { saveProfile } from "@/src/storage/profiles";

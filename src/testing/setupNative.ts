@@ -11,6 +11,11 @@ jest.mock(
 );
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
+// The live connection never opens in these tests.
+globalThis.WebSocket = class {
+  static OPEN = 1;
+} as unknown as typeof WebSocket;
+
 // Query's cache timers would otherwise keep the test process alive for minutes.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) =>

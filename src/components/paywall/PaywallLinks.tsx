@@ -1,9 +1,8 @@
-import { openURL } from "expo-linking";
 import { StyleSheet } from "react-native";
 
+import { openPage } from "@/src/components/ui/openPage";
 import { Row } from "@/src/components/ui/Row";
 import { Text } from "@/src/components/ui/Text";
-import { showToast } from "@/src/components/ui/Toast";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { getAppConfig } from "@/src/services/config";
 
@@ -17,10 +16,6 @@ function SmallLink({ label, ...props }: LinkProps) {
       </Text>
     </Touchable>
   );
-}
-
-function openPage(url: string): void {
-  openURL(url).catch(() => showToast({ message: "Couldn't open that page." }));
 }
 
 type Props = { isBusy: boolean; isRestoring: boolean; onRestore: () => void };

@@ -15,6 +15,10 @@ export function createApiClient(baseUrl: string): ApiClient {
   return createClient<paths>({ baseUrl });
 }
 
+export function getAuthHeaders(token: string): { Authorization: string } {
+  return { Authorization: `Bearer ${token}` };
+}
+
 /**
  * Runs a call with a timeout, and returns its body or throws an `ApiError`:
  * `sendRequest((signal) => api.GET("/entitlement", { signal }))`.

@@ -2,12 +2,10 @@ import * as SecureStore from "expo-secure-store";
 
 import type { TokenStore } from "./tokenStore";
 
-const TOKEN_KEY = "sessionToken";
-
 export const secureTokenStore: TokenStore = {
-  read: () => SecureStore.getItemAsync(TOKEN_KEY),
-  write: (token) =>
+  read: (kind) => SecureStore.getItemAsync(`${kind}Token`),
+  write: (kind, token) =>
     token === null
-      ? SecureStore.deleteItemAsync(TOKEN_KEY)
-      : SecureStore.setItemAsync(TOKEN_KEY, token),
+      ? SecureStore.deleteItemAsync(`${kind}Token`)
+      : SecureStore.setItemAsync(`${kind}Token`, token),
 };

@@ -1,5 +1,8 @@
+/** A guest's anonymous token is kept apart from a signed-in account's. */
+export type TokenKind = "guest" | "account";
+
 export interface TokenStore {
-  read(): Promise<string | null>;
+  read(kind: TokenKind): Promise<string | null>;
   /** Null removes the token. */
-  write(token: string | null): Promise<void>;
+  write(kind: TokenKind, token: string | null): Promise<void>;
 }

@@ -28,3 +28,7 @@ export function writeEntitlement(
 ): Promise<void> {
   return storedEntitlement.write(scope, entitlement && createCachedEntitlement(entitlement, now));
 }
+
+export function clearEntitlement(scope: AccountScope): Promise<void> {
+  return storedEntitlement.write(scope, null);
+}
