@@ -1,6 +1,7 @@
 import { listPlanTones } from "@/src/domain/music/performancePlan";
 import { INT16_FULL_SCALE, SYNTHESIS_SAMPLE_RATE } from "@/src/domain/synthesis/audioClip";
 import { synthesizeTones, type Tone } from "@/src/domain/synthesis/tones";
+import { useSolfegeState } from "@/src/hooks/useSolfege";
 import { useRecordingState } from "@/src/services/audio/recorder";
 import { useTunerState } from "@/src/services/audio/tuner";
 import type { Microphone } from "@/src/services/audio/types";
@@ -16,8 +17,9 @@ const SHARP_SEMITONES = 0.3;
 const SHARP_NOTE_INDEX = 1;
 const STALL_AFTER_MS = 1500;
 const TUNER_NOTE_SEC = 120;
+const SOLFEGE_NOTE_SEC = 0.8;
 
-/** What the app is listening for: the exercise being recorded, or else a mid-range tuner note. */
+/** What the app is listening for: an exercise, a solfège phrase or a mid-range tuner note. */
 function findExpectedPerformance(): { tones: Tone[]; a4Hz: number; delaySec: number } | null {
   const { plan, firstBeatAtMs } = useRecordingState.getState();
   if (plan && firstBeatAtMs !== null) {
@@ -29,6 +31,14 @@ function findExpectedPerformance(): { tones: Tone[]; a4Hz: number; delaySec: num
   }
   const { settings } = useTunerState.getState();
   if (!settings) return null;
+  const { question } = useSolfegeState.getState();
+  if (question) {
+    const tones = question.semitones.map((offset) => ({
+      midi: question.tonicMidi + offset,
+      durationSec: SOLFEGE_NOTE_SEC,
+    }));
+    return { tones, a4Hz: settings.a4Hz, delaySec: 0 };
+  }
   const midi = Math.round((settings.lowestMidi + settings.highestMidi) / 2);
   return { tones: [{ midi, durationSec: TUNER_NOTE_SEC }], a4Hz: settings.a4Hz, delaySec: 0 };
 }

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useContext, type ReactNode } from "react";
+import { useContext, useRef, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -19,6 +19,8 @@ type Props = {
   isWide?: boolean;
   /** A dark, full-bleed background, which also makes the status bar light. */
   heroColor?: string;
+  /** Scrolls to this edge whenever the content changes size. */
+  scrollAnchor?: "start" | "end";
   children: ReactNode;
 };
 
@@ -34,10 +36,12 @@ export function Screen({
   isScrollable = true,
   isWide,
   heroColor,
+  scrollAnchor,
   children,
 }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
   const isFocused = useIsFocused();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const column = getContentStyle(isWide);
@@ -50,6 +54,11 @@ export function Screen({
   };
   const contentEnd = { paddingBottom: spacing.gutter + (footer ? 0 : bottomInset) };
 
+  function scrollToAnchor(): void {
+    if (scrollAnchor === "start") scrollView.current?.scrollTo({ y: 0, animated: false });
+    if (scrollAnchor === "end") scrollView.current?.scrollToEnd();
+  }
+
   return (
     <View style={[styles.fill, frame]}>
       {isFocused && heroColor && <StatusBar style="light" />}
@@ -57,6 +66,8 @@ export function Screen({
         {header && <View style={column}>{header}</View>}
         {isScrollable ? (
           <ScrollView
+            ref={scrollView}
+            onContentSizeChange={scrollToAnchor}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content, contentEnd]}
           >
