@@ -8,6 +8,7 @@ import { useTheme } from "@/src/theme/useTheme";
 
 import { MICROPHONE_MODES, useMicrophoneMode } from "../audio/microphoneMode";
 import { AccountSection } from "./AccountSection";
+import { CoachSection } from "./CoachSection";
 import { HistorySection } from "./HistorySection";
 import { ModeField } from "./ModeField";
 import { PremiumSection } from "./PremiumSection";
@@ -38,6 +39,7 @@ export function DevMenu() {
           onChange={(mode) => useMicrophoneMode.setState({ mode })}
         />
         <PremiumSection onDone={closeMenu} />
+        <CoachSection />
         <AccountSection onDone={closeMenu} />
         <HistorySection onDone={closeMenu} />
       </Sheet>

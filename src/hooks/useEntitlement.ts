@@ -79,3 +79,13 @@ export function useEntitlementCheck(): void {
 export function cancelEntitlementCheck(queryClient: QueryClient): Promise<void> {
   return queryClient.cancelQueries({ queryKey: [CHECK_KEY] });
 }
+
+/** Returns a function for a `premium_required` refusal: it locks premium, then asks the server. */
+export function useLockPremium(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  const storeEntitlement = useStoreEntitlement();
+  return async () => {
+    await storeEntitlement(null);
+    void recheckEntitlement(queryClient);
+  };
+}

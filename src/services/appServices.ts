@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import { failInterruptedMessages } from "@/src/storage/coachMessages";
 import { openDatabase, type Database } from "@/src/storage/database";
 import type { SqliteConnection } from "@/src/storage/sqliteConnection";
 
@@ -37,6 +38,7 @@ export type AppServices = Adapters & {
 
 export async function createAppServices(adapters: Adapters): Promise<AppServices> {
   const database = await openDatabase(await adapters.openConnection());
+  await failInterruptedMessages(database);
   const api = createApiClient(adapters.apiBaseUrl);
   const auth = await createAuthService({ ...adapters, api, database });
   const billing = adapters.createBilling(api);

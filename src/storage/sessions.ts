@@ -1,6 +1,6 @@
-import { and, eq, isNull, type SQL } from "drizzle-orm";
+import { and, between, desc, eq, isNull, type SQL } from "drizzle-orm";
 
-import type { PracticeSession } from "@/src/domain/records";
+import type { LocalDate, PracticeSession } from "@/src/domain/records";
 import { getEditTimestamp } from "@/src/domain/time";
 
 import { runInTransaction, type AccountScope } from "./database";
@@ -26,6 +26,21 @@ export async function findSession(
     .from(sessions)
     .where(matchSessions(accountId, eq(sessions.id, id)));
   return row ?? null;
+}
+
+/** Returns the newest sessions first. Both bounds are inclusive. */
+export function listSessionsBetween(
+  { database, accountId }: AccountScope,
+  fromDate: LocalDate,
+  toDate: LocalDate,
+  limit: number,
+): Promise<PracticeSession[]> {
+  return database
+    .select()
+    .from(sessions)
+    .where(matchSessions(accountId, between(sessions.date, fromDate, toDate)))
+    .orderBy(desc(sessions.date), desc(sessions.startedAt))
+    .limit(limit);
 }
 
 export async function insertSession(

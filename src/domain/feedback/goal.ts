@@ -2,7 +2,7 @@ import { LONG_TONE_LIMITS_SEC, TEMPO_LIMITS_BPM, type Exercise } from "@/src/dom
 import { formatNoteName, getMidi } from "@/src/domain/music/notes";
 
 import { findIntervalAdvice, findRetuneAdvice } from "./diagnosis";
-import { findIntonationFix, findTendencyFix, getDirection } from "./intonation";
+import { findIntonationFix, findTendencyFix, getDirection, SUSTAIN_BAND_CENTS } from "./intonation";
 import {
   describePitch,
   findWorstNote,
@@ -30,6 +30,7 @@ const RHYTHM_ADVICE: Record<TempoTrend, string> = {
   steady: "Start each note right on the beat.",
 };
 const SUSTAIN_ADVICE = "Take a fuller breath and hold the centre of the note to the very end.";
+const SUSTAIN_PITCH_ADVICE = `Sustain counts only the time within ${SUSTAIN_BAND_CENTS} cents, so centre the pitch first.`;
 const TONE_ADVICE = "Keep the air moving evenly, so that each note holds its pitch and volume.";
 
 export type Goal = {
@@ -94,14 +95,20 @@ function findSubScoreAdvice(
 ): string | null {
   if (weakest === "pitch") return null;
   if (weakest === "tone") return TONE_ADVICE;
-  return exercise.kind === "longTone" ? SUSTAIN_ADVICE : RHYTHM_ADVICE[getTempoTrend(notes)];
+  if (exercise.kind === "scale") return RHYTHM_ADVICE[getTempoTrend(notes)];
+  const isOffPitch = notes.some(({ centsAvg }) => Math.abs(centsAvg ?? 0) > SUSTAIN_BAND_CENTS);
+  return isOffPitch ? SUSTAIN_PITCH_ADVICE : SUSTAIN_ADVICE;
+}
+
+export function findWeakestSubScore(scores: Record<SubScore, number>): SubScore {
+  return SUB_SCORES.reduce((weakest, name) => (scores[name] < scores[weakest] ? name : weakest));
 }
 
 export function buildGoal(performance: ScoredPerformance): Goal {
   const { exercise } = performance;
   const notes = listNoteFeedback(performance);
   const worstNote = findWorstNote(notes);
-  const weakest = SUB_SCORES.reduce((a, b) => (performance[b] < performance[a] ? b : a));
+  const weakest = findWeakestSubScore(performance);
   const weakestScore = performance[weakest];
   const label = getSubScoreLabel(weakest, exercise.kind).toLowerCase();
   const challenge = weakestScore >= MASTERY_SCORE ? findChallenge(exercise) : null;

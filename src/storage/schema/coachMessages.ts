@@ -1,14 +1,16 @@
 import { index, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
+import type { CoachMessage } from "@/src/domain/coach/messages";
+
 export const coachMessages = sqliteTable(
   "coach_messages",
   {
     accountId: text().notNull(),
     id: text().notNull(),
-    role: text().$type<"user" | "coach">().notNull(),
+    role: text().$type<CoachMessage["role"]>().notNull(),
     text: text().notNull(),
-    links: text({ mode: "json" }).notNull(),
-    status: text().$type<"sending" | "sent" | "failed">().notNull(),
+    links: text({ mode: "json" }).$type<CoachMessage["links"]>().notNull(),
+    status: text().$type<CoachMessage["status"]>().notNull(),
     createdAt: text().notNull(),
   },
   (table) => [
