@@ -21,11 +21,11 @@ import { SCALE_WEIGHTS, scoreSteadiness } from "./tone";
 import type { AnalysisPlan, AnalysisResult } from "./types";
 
 const MAXIMUM_UNDETECTED_SHARE = 0.4;
-/** A recording that resembles speech is scored only with this share of its notes right. */
-const SPEECH_FITTING_SHARE = 0.75;
+/** A recording that resembles speech is scored only with this share of its matched notes right. */
+const SPEECH_RIGHT_NOTE_SHARE = 0.8;
 const PITCH_SPAN = { startShare: 0.3, endShare: 0.8 };
 const TONE_SPAN = { startShare: 0.2, endShare: 0.9 };
-/** A wrong note must be longer and steadier than a syllable of speech to be named as one. */
+/** A wrong note must be this long and this steady to be named as one. */
 const WRONG_NOTE_LENGTH_SHARE = 0.35;
 const WRONG_NOTE_MAXIMUM_LENGTH_SEC = 0.2;
 const WRONG_NOTE_MAXIMUM_DEVIATION_CENTS = 30;
@@ -50,9 +50,9 @@ function isRightNote(span: NoteSpan, expectedMidi: number): boolean {
   return Math.abs(getMean(getCents(span, expectedMidi))) <= WRONG_PITCH_CENTS;
 }
 
-function getFittingShare(spans: (NoteSpan | null)[], { expectedMidi }: AnalysisPlan): number {
+function getRightNoteShare(spans: (NoteSpan | null)[], { expectedMidi }: AnalysisPlan): number {
   return getMean(
-    spans.map((span, index) => (span && isRightNote(span, expectedMidi[index]) ? 1 : 0)),
+    spans.flatMap((span, index) => (span ? Number(isRightNote(span, expectedMidi[index])) : [])),
   );
 }
 
@@ -78,11 +78,15 @@ export function scoreScale(
   const { intervalSemitones } = alignment;
   const playedPlan = transposePlan(plan, intervalSemitones);
   const scoredPlan = Math.abs(intervalSemitones) === SEMITONES_PER_OCTAVE ? playedPlan : plan;
-  const spans = findNoteSpans(notes, alignment, playedPlan, envelope).map((span, index) =>
+  const matchedSpans = findNoteSpans(notes, alignment, playedPlan, envelope);
+  const spans = matchedSpans.map((span, index) =>
     span && hasClearPitch(span, playedPlan.expectedMidi[index], plan.noteDurationSec) ? span : null,
   );
 
-  if (resemblesSpeech(segments) && getFittingShare(spans, playedPlan) < SPEECH_FITTING_SHARE) {
+  if (
+    resemblesSpeech(segments) &&
+    getRightNoteShare(matchedSpans, playedPlan) < SPEECH_RIGHT_NOTE_SHARE
+  ) {
     return { status: "rejected" };
   }
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createAnalyzer } from "../analyzer";
 import { convertHzToMidi, convertMidiToHz } from "../pitch";
@@ -29,7 +29,7 @@ test("MIDI numbers and frequencies convert both ways", () => {
 });
 
 test("a known detuning comes back within 1 cent from 29 to 2,350 Hz, for A4 from 430 to 446", () => {
-  const harmonics = fc.constantFrom(
+  const harmonics = fc.constantFrom<number[][]>(
     [1],
     [1, 0.05, 0.7, 0.05, 0.5],
     [0.4, 0.8, 1, 0.9, 0.7, 0.6, 0.4, 0.3],

@@ -8,7 +8,7 @@ export type ToneOptions = {
   midi: number;
   a4Hz?: number;
   /** Amplitudes of the harmonics, from the fundamental up. */
-  harmonics?: number[];
+  harmonics?: readonly number[];
   fadeSec?: number;
   getBendCents?: (timeSec: number) => number;
   getGainDb?: (timeSec: number) => number;
@@ -40,7 +40,7 @@ export function createRandom(seed: number): () => number {
   };
 }
 
-function createWavetable(harmonics: number[]): Float32Array {
+function createWavetable(harmonics: readonly number[]): Float32Array {
   return new Float32Array(TABLE_LENGTH + 1).map((_, index) =>
     harmonics.reduce(
       (sum, amplitude, order) =>

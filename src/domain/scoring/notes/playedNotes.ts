@@ -31,6 +31,8 @@ const MAXIMUM_FOLDED_SEMITONES = 2;
 const MAXIMUM_TRACKING_ERROR_FRAME_COUNT = 30;
 /** A pitch that the tracker held for less than this share of the longest is no reading. */
 const MINIMUM_READING_SHARE = 0.2;
+/** Weight of the less likely of a segment's two pitches. */
+const OTHER_READING_WEIGHT = 0.75;
 
 /** Returns the signed harmonic interval nearest to `semitones`, which is 0 for a unison. */
 function getNearestHarmonicInterval(semitones: number): number {
@@ -83,7 +85,7 @@ function createPlayedNote({ onsetSec, hasAttack, segments }: SegmentGroup): Play
     const lowerMidi = meanMidi + (fundamentalMidi - trackedMidi);
     addReading(isFundamentalLikely ? lowerMidi : meanMidi, frames.length);
     if (fundamentalMidi !== trackedMidi) {
-      addReading(isFundamentalLikely ? meanMidi : lowerMidi, frames.length / 2);
+      addReading(isFundamentalLikely ? meanMidi : lowerMidi, OTHER_READING_WEIGHT * frames.length);
     }
   }
   readings.sort((first, second) => second.frameCount - first.frameCount);

@@ -25,6 +25,7 @@ const WINDOW_PERIOD_COUNT = 8;
 const MINIMUM_PERIOD_COUNT = 4;
 /** Noise passes the test in one window now and then, so windows across the note vote. */
 const WINDOW_POSITIONS = [0.15, 0.33, 0.6, 0.82, 1];
+const MAJORITY_COUNT = Math.ceil(WINDOW_POSITIONS.length / 2);
 /** -35 dB: weaker partials are not heard as the pitch. */
 const MINIMUM_POWER_SHARE = 10 ** -3.5;
 /** -19 dB. */
@@ -79,6 +80,10 @@ function hasPartial(spectrum: Spectrum, partial: number): boolean {
   return powerShare > MINIMUM_PEAK_TO_NOISE_RATIO * noiseShare;
 }
 
+function countVotes(spectra: Spectrum[], partial: number): number {
+  return spectra.filter((spectrum) => hasPartial(spectrum, partial)).length;
+}
+
 function getPhaseCoherence(spectra: Spectrum[], partial: number, harmonicNumber: number): number {
   const differences = spectra.map(
     (spectrum) =>
@@ -106,13 +111,17 @@ export function findSubharmonic(
     const periodCount = Math.min(WINDOW_PERIOD_COUNT, Math.floor((end - start) / period));
     if (periodCount < MINIMUM_PERIOD_COUNT) return null;
     const weights = createHannWindow(Math.floor(periodCount * period));
-    const spectra = WINDOW_POSITIONS.map((position) => {
+    const getSpectrum = (position: number): Spectrum => {
       const windowStart = start + Math.floor(position * (end - start - weights.length));
       return createSpectrum(samples.subarray(windowStart), weights, period);
-    });
-    const foundPartials = partials.filter(
-      (partial) =>
-        spectra.filter((spectrum) => hasPartial(spectrum, partial)).length > spectra.length / 2,
+    };
+    // Most notes have no such partial, and the first windows are enough to outvote the rest.
+    const spectra = WINDOW_POSITIONS.slice(0, MAJORITY_COUNT).map(getSpectrum);
+    const candidates = partials.filter((partial) => countVotes(spectra, partial) > 0);
+    if (candidates.length === 0) continue;
+    spectra.push(...WINDOW_POSITIONS.slice(MAJORITY_COUNT).map(getSpectrum));
+    const foundPartials = candidates.filter(
+      (partial) => countVotes(spectra, partial) >= MAJORITY_COUNT,
     );
     if (foundPartials.length === 0) continue;
     const isLikely = foundPartials.some(
