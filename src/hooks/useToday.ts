@@ -9,7 +9,7 @@ import { useServices } from "./useServices";
 const POLL_INTERVAL_MS = 10_000;
 
 /** Polls, since a timer set for midnight would miss a change of time zone. */
-function subscribeToTime(listener: () => void): () => void {
+export function subscribeToTime(listener: () => void): () => void {
   const interval = setInterval(listener, POLL_INTERVAL_MS);
   const unsubscribeFromFocus = focusManager.subscribe(listener);
   return () => {

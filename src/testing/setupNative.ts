@@ -10,6 +10,7 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("expo-video", () => jest.requireActual("./expoVideoMock"));
 
 // The live connection never opens in these tests.
 globalThis.WebSocket = class {

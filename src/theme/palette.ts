@@ -14,6 +14,9 @@ export const brandColors = {
   highlight: "#F6CD7C",
 };
 
+/** Behind a video, and over it under text and controls, in both schemes. */
+export const videoColors = { background: "#0B0A0E", scrim: "#0B0A0EE6" };
+
 const NEUTRAL_COLORS = {
   light: {
     background: "#F7F5F1",

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/src/components/ui/Card";
+import { InstrumentArt } from "@/src/components/ui/InstrumentArt";
+import { StaffLines } from "@/src/components/ui/StaffLines";
+import { Text } from "@/src/components/ui/Text";
+import { useProfile } from "@/src/hooks/useProfile";
+import { spacing } from "@/src/theme/tokens";
+import { useHasLargeText, useIsWide, useTheme } from "@/src/theme/useTheme";
+
+export const HERO_MIN_HEIGHT = 232;
+
+type Props = {
+  overline: string;
+  title: string;
+  subtitle: string;
+  onPress?: () => void;
+  "aria-label"?: string;
+  /** Sits at the bottom of the card. */
+  children?: ReactNode;
+};
+
+export function HeroCard({ overline, title, subtitle, children, ...cardProps }: Props) {
+  const { colors } = useTheme();
+  const { instrument } = useProfile();
+  const hasLargeText = useHasLargeText();
+  const artSize = useIsWide() ? 132 : 88;
+  return (
+    <Card {...cardProps} background="hero" style={styles.card}>
+      <View style={styles.top}>
+        <View style={styles.texts}>
+          <Text variant="overline" color="onHero">
+            {overline}
+          </Text>
+          <Text variant="headline" color="onHero">
+            {title}
+          </Text>
+          <Text variant="small" color="onHero">
+            {subtitle}
+          </Text>
+        </View>
+        {!hasLargeText && (
+          <InstrumentArt
+            instrument={instrument}
+            size={artSize}
+            color={colors.onHero}
+            style={styles.art}
+          />
+        )}
+      </View>
+      <View style={styles.motif}>
+        <StaffLines color={colors.onHero} opacity={0.28} style={styles.lines} />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minHeight: HERO_MIN_HEIGHT, padding: spacing.gutter, gap: 0 },
+  top: { flexDirection: "row", gap: spacing.sm },
+  texts: { flex: 1, gap: 6 },
+  art: { opacity: 0.88, marginTop: -spacing.xs, marginRight: -spacing.xs },
+  motif: { flexGrow: 1, minHeight: 44, marginHorizontal: -spacing.gutter },
+  lines: { bottom: 0, height: "100%", maxHeight: 110 },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import Settings from "lucide-react-native/icons/settings";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/src/components/ui/IconButton";
+import { Screen } from "@/src/components/ui/Screen";
+import { TitleHeader } from "@/src/components/ui/TitleHeader";
+import { getInstrument } from "@/src/domain/music/instruments";
+import { useGreeting } from "@/src/hooks/useHomeSummary";
+import { useProfile } from "@/src/hooks/useProfile";
+import { spacing } from "@/src/theme/tokens";
+import { useIsWide } from "@/src/theme/useTheme";
+
+import { LastScoreCard } from "./LastScoreCard";
+import { NextLessonSection } from "./NextLessonSection";
+import { PremiumBanner } from "./PremiumBanner";
+import { TodayCard } from "./TodayCard";
+
+export function HomeScreen() {
+  const navigation = useNavigation();
+  const { instrument, level } = useProfile();
+  const greeting = useGreeting();
+  const isWide = useIsWide();
+  const columnStyle = [styles.column, isWide && styles.wideColumn];
+  return (
+    <Screen isWide>
+      <View style={styles.header}>
+        <TitleHeader overline={`${getInstrument(instrument).name} · ${level}`} title={greeting}>
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            background="surface"
+            onPress={() => navigation.navigate("Settings")}
+          />
+        </TitleHeader>
+      </View>
+      <View style={[styles.column, isWide && styles.columns]}>
+        <View style={columnStyle}>
+          <NextLessonSection />
+        </View>
+        <View style={columnStyle}>
+          <LastScoreCard />
+          <TodayCard />
+        </View>
+      </View>
+      <PremiumBanner />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  columns: { flexDirection: "row" },
+  column: { gap: spacing.md },
+  wideColumn: { flex: 1 },
+});
