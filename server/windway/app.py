@@ -83,6 +83,10 @@ def create_api() -> FastAPI:
 @asynccontextmanager
 async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
     context: Context = app.state.context
+    # One thread per connection: requests then queue in arrival order, where further threads would
+    # compete for the GIL and for the pool, which does not serve its waiters in order.
+    thread_limiter = anyio.to_thread.current_default_thread_limiter()
+    thread_limiter.total_tokens = context.settings.database_pool_size
     app.state.event_hub = EventHub(context)
     async with anyio.create_task_group() as task_group:
         task_group.start_soon(app.state.event_hub.run)

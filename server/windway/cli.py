@@ -18,6 +18,11 @@ from windway.logs import LOG_CONFIG
 from windway.migrations import upgrade_database
 from windway.worker import run_worker
 
+# At uvicorn's default of 5 s, a busy machine kills each worker while it is still importing.
+WORKER_HEALTH_TIMEOUT_SEC = 60
+# Longer than a proxy's usual 60 s, so the proxy never reuses a connection that is being closed.
+KEEP_ALIVE_TIMEOUT_SEC = 75
+
 app = typer.Typer(
     help="Run and administer the Windway server. Settings come from environment variables.",
     no_args_is_help=True,
@@ -53,6 +58,8 @@ def serve_api(
         workers=workers,
         log_config=LOG_CONFIG,
         ws_max_size=MAX_MESSAGE_BYTES,
+        timeout_worker_healthcheck=WORKER_HEALTH_TIMEOUT_SEC,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SEC,
     )
 
 

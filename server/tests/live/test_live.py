@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 from dev.sample_records import build_session
 from windway.app import create_app
 from windway.entitlements.service import revoke_entitlement
+from windway.live.events import get_event_channel
 
 
 @contextmanager
@@ -79,3 +80,11 @@ def test_sign_out_closes_only_the_socket_of_that_device(client, sign_in):
 
         push_session(client, sign_in())
         assert tablet_socket.receive_json() == {"type": "sync"}
+
+
+def test_event_of_an_unknown_type_is_ignored(client, context, player):
+    with connect_device(client, player) as socket:
+        context.redis.publish(get_event_channel(context), '{"type": "future"}')
+        revoke_entitlement(context, player.account_id)
+
+        assert socket.receive_json() == {"type": "entitlement"}

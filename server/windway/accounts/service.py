@@ -1,3 +1,4 @@
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select
 
 from windway.accounts.models import Account, DeviceSession
@@ -5,6 +6,8 @@ from windway.accounts.schemas import SignInResult
 from windway.accounts.tokens import Caller, create_refusal, start_device_session
 from windway.context import Context
 from windway.live.events import publish_event
+
+LOCK_ACCOUNT = select(Account).where(Account.id == bindparam("id")).with_for_update()
 
 
 def create_guest(context: Context) -> SignInResult:
@@ -17,9 +20,7 @@ def create_guest(context: Context) -> SignInResult:
 
 def lock_account(session: Session, account_id: str) -> Account:
     """Serialize the writers of one account. Call it first in a transaction, to avoid deadlocks."""
-    account = session.exec(
-        select(Account).where(Account.id == account_id).with_for_update()
-    ).first()
+    account = session.exec(LOCK_ACCOUNT, params={"id": account_id}).first()
     if account is None:
         raise create_refusal(session, account_id)
     return account

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 import jwt
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select, update
 
 from windway.accounts.models import Account, DeletedAccount, DeviceSession
@@ -18,6 +19,14 @@ TOKEN_KEY_PURPOSE = "session-token"
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 # Renewing at most daily keeps a write out of nearly every request.
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+
+SELECT_CALLER = (
+    select(DeviceSession.expires_at, Account.is_guest, Entitlement)
+    .select_from(DeviceSession)
+    .join(Account)
+    .outerjoin(Entitlement)
+    .where(DeviceSession.id == bindparam("id"))
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -47,13 +56,7 @@ def authenticate_token(context: Context, token: str) -> Caller:
     account_id, device_session_id = decode_token(context, token)
     now = context.services.clock.now()
     with context.database() as session:
-        row = session.exec(
-            select(DeviceSession.expires_at, Account.is_guest, Entitlement)
-            .select_from(DeviceSession)
-            .join(Account)
-            .outerjoin(Entitlement)
-            .where(DeviceSession.id == device_session_id)
-        ).first()
+        row = session.exec(SELECT_CALLER, params={"id": device_session_id}).first()
         if row is None:
             raise create_refusal(session, account_id)
 

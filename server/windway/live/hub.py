@@ -4,8 +4,9 @@ import asyncio
 import logging
 from collections import defaultdict
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 
+from pydantic import ValidationError
 from redis import RedisError
 
 from windway.accounts.tokens import Caller
@@ -84,7 +85,9 @@ class EventHub:
                 elif message["type"] == "subscribe":
                     self.is_listening.set()
                 elif message["type"] == "message":
-                    self._deliver_event(AccountEvent.model_validate_json(message["data"]))
+                    # During an upgrade, a newer process may publish a type that this one lacks.
+                    with suppress(ValidationError):
+                        self._deliver_event(AccountEvent.model_validate_json(message["data"]))
 
     def _deliver_event(self, event: AccountEvent) -> None:
         for subscription in self._subscriptions.get(event.account_id, ()):

@@ -2,8 +2,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from pydantic_core import from_json
-from sqlalchemy.dialects.mysql import insert
-from sqlmodel import Session, col, select
+from sqlalchemy import Connection
 
 from windway.accounts.models import Account
 from windway.accounts.service import lock_account
@@ -12,8 +11,8 @@ from windway.context import Context
 from windway.live.events import publish_event
 from windway.sync.changes import group_changes
 from windway.sync.merging import EditResolver, merge_record
-from windway.sync.models import SyncRecord
 from windway.sync.parsing import parse_push, parse_record
+from windway.sync.queries import SELECT_RECORDS, UPDATE_REVISION, UPSERT_RECORDS
 from windway.sync.records import Collection, Record, get_record_id
 from windway.sync.schemas import PushRequest
 
@@ -34,9 +33,8 @@ def push_changes(context: Context, caller: Caller, push: PushRequest) -> dict[st
     with context.database.begin() as session:
         # With the account locked, revisions commit in order and no pull can skip one.
         account = lock_account(session, caller.account_id)
-        previous_revision = account.revision
         now = context.services.clock.now()
-        versions = load_versions(session, account.id, [key for key, _ in pushed])
+        versions = load_versions(session.connection(), account.id, [key for key, _ in pushed])
         changed: dict[RecordKey, Version] = {}
         for key, record in pushed:
             stored = versions.get(key)
@@ -44,7 +42,8 @@ def push_changes(context: Context, caller: Caller, push: PushRequest) -> dict[st
             merged = merge_record(stored.record if stored else None, record, resolver)
             if stored is None or merged != stored.record:
                 versions[key] = changed[key] = Version(merged, resolver.capped_edits)
-        save_versions(session, account, changed)
+        if changed:
+            save_versions(session.connection(), account, changed)
 
     if changed:
         publish_event(context, account.id, "sync", caller.device_session_id)
@@ -57,31 +56,31 @@ def push_changes(context: Context, caller: Caller, push: PushRequest) -> dict[st
             for (collection, _), record in corrections.items()
         ),
         "rejected": rejected,
-        "previousRevision": previous_revision,
-        "revision": account.revision,
+        "previousRevision": account.revision,
+        "revision": account.revision + len(changed),
     }
 
 
 def load_versions(
-    session: Session, account_id: str, keys: list[RecordKey]
+    connection: Connection, account_id: str, keys: list[RecordKey]
 ) -> dict[RecordKey, Version]:
-    versions = {}
-    for collection in {collection for collection, _ in keys}:
-        query = select(SyncRecord.id, SyncRecord.payload, SyncRecord.capped_edits).where(
-            SyncRecord.account_id == account_id,
-            SyncRecord.collection == collection,
-            col(SyncRecord.id).in_([key[1] for key in keys if key[0] == collection]),
+    parameters = {
+        "account_id": account_id,
+        "collections": list({collection for collection, _ in keys}),
+        "ids": [record_id for _, record_id in keys],
+    }
+    return {
+        (row.collection, row.id): Version(
+            parse_record(row.collection, from_json(row.payload)), row.capped_edits.split()
         )
-        for record_id, payload, capped_edits in session.exec(query):
-            record = parse_record(collection, from_json(payload))
-            versions[collection, record_id] = Version(record, capped_edits.split())
-    return versions
+        for row in connection.execute(SELECT_RECORDS, parameters)
+    }
 
 
-def save_versions(session: Session, account: Account, versions: dict[RecordKey, Version]) -> None:
+def save_versions(
+    connection: Connection, account: Account, versions: dict[RecordKey, Version]
+) -> None:
     """Write `versions`, giving each the account's next revision."""
-    if not versions:
-        return
     rows = [
         {
             "account_id": account.id,
@@ -93,11 +92,7 @@ def save_versions(session: Session, account: Account, versions: dict[RecordKey, 
         }
         for offset, ((collection, record_id), version) in enumerate(versions.items(), start=1)
     ]
-    statement = insert(SyncRecord)
-    upsert = statement.on_duplicate_key_update(
-        revision=statement.inserted.revision,
-        payload=statement.inserted.payload,
-        capped_edits=statement.inserted.capped_edits,
+    connection.execute(UPSERT_RECORDS, rows)
+    connection.execute(
+        UPDATE_REVISION, {"account_id": account.id, "new_revision": account.revision + len(rows)}
     )
-    session.connection().execute(upsert, rows)
-    account.revision += len(rows)

@@ -21,6 +21,8 @@ ReferencePitch = Annotated[int, Field(ge=430, le=446)]
 Score = Annotated[int, Field(ge=0, le=100)]
 Cents = Annotated[float, Field(ge=-12_800, le=12_800)]
 PlaybackSeconds = Annotated[int, Field(ge=0, le=MAX_PLAYBACK_SEC)]
+SessionType = Literal["lesson", "scale", "longTone", "etudes", "repertoire", "ensemble", "other"]
+NoteStatus = Literal["detected", "wrongPitch", "undetected"]
 
 
 class SyncProfile(ApiModel):
@@ -38,7 +40,7 @@ class SyncSession(ApiModel):
     date: date
     started_at: Timestamp
     minutes: int = Field(ge=1, le=600)
-    type: Literal["lesson", "scale", "longTone", "etudes", "repertoire", "ensemble", "other"]
+    type: SessionType
     note: str = Field(max_length=500)
     source: Literal["auto", "manual"]
     updated_at: Timestamp
@@ -47,7 +49,7 @@ class SyncSession(ApiModel):
 
 class SyncNoteResult(ApiModel):
     expected_midi: int = Field(ge=0, le=127)
-    status: Literal["detected", "wrongPitch", "undetected"]
+    status: NoteStatus
     cents_avg: Cents | None
     onset_err_ms: int | None = Field(ge=-MAX_RECORDING_SEC * 1000, le=MAX_RECORDING_SEC * 1000)
     stability: float | None = Field(ge=0, le=100)
