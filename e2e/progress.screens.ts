@@ -42,6 +42,9 @@ test("progress", async ({ page }) => {
   await scrollToTop(getButton(page, /^Choose an exercise/));
   await captureScreen(page, "progress-trend");
 
+  await scrollToTop(page.getByRole("heading", { name: "Intonation map" }));
+  await captureScreen(page, "progress-intonation");
+
   await getRadio(page, "90 days").click();
   await page.getByRole("slider", { name: /^Minutes per day.*90 days/ }).click();
   await captureScreen(page, "progress-90-days");
@@ -53,9 +56,7 @@ test("progress", async ({ page }) => {
   await getButton(page, /^Choose an exercise/).click();
   await captureScreen(page, "progress-exercise-picker");
   await getButton(page, "Close").click();
-
-  await scrollToTop(page.getByRole("heading", { name: "Intonation map" }));
-  await captureScreen(page, "progress-intonation");
+  await page.getByRole("dialog").waitFor({ state: "hidden" });
 
   await getButton(page, "Scales, 3 min, 3 sessions").first().click();
   await scrollToTop(page.getByRole("heading", { name: "Sessions" }));

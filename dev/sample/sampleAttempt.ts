@@ -62,18 +62,18 @@ export function buildSampleAttempt(
   const noteCents = expectedMidi.map(
     (midi) =>
       getTendencySign(exercise.transposition, midi - soundingOffset) *
-        interpolateBySkill(player, 24, 15) +
-      getNoise(player, interpolateBySkill(player, 26, 9)),
+        interpolateBySkill(player, 25, 14) +
+      getNoise(player, interpolateBySkill(player, 32, 8)),
   );
   const pitchTrace =
     exercise.kind === "longTone"
       ? buildPitchTrace(player, exercise.durationSec, noteCents[0])
       : null;
-  const tone = interpolateBySkill(player, 64, 85) + getNoise(player, 5);
+  const tone = interpolateBySkill(player, 58, 85) + getNoise(player, 5);
   const noteResults = expectedMidi.map((midi, index) =>
     createNoteResult(midi, {
       cents: pitchTrace ? getMean(pitchTrace) : noteCents[index],
-      onsetErrorSec: getNoise(player, interpolateBySkill(player, 0.4, 0.12)),
+      onsetErrorSec: getNoise(player, interpolateBySkill(player, 0.48, 0.12)),
       stability: tone + getNoise(player, 4),
     }),
   );

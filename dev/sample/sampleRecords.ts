@@ -48,6 +48,12 @@ function createRandom(seed: number): () => number {
   };
 }
 
+/** Rises steadily, and faster in the last week, so that every period shows a gain. */
+function getSkill(daysAgo: number): number {
+  const fraction = 1 - daysAgo / DAY_COUNT;
+  return 0.55 * fraction + 0.45 * fraction ** 16;
+}
+
 /** A long tone, a scale in one of three keys, and two takes of the default scale. */
 function listExercises(transposition: Transposition, daysAgo: number): Exercise[] {
   const scale = createDefaultScale(transposition);
@@ -117,7 +123,7 @@ export function buildSampleRecords(
       daysAgo === STREAK_DAY_COUNT ||
       (daysAgo > STREAK_DAY_COUNT && getRandom() < REST_PROBABILITY);
     if (isRestDay) continue;
-    const player = { a4Hz: profile.a4Hz, skill: (1 - daysAgo / DAY_COUNT) ** 1.5, getRandom };
+    const player = { a4Hz: profile.a4Hz, skill: getSkill(daysAgo), getRandom };
     const lesson = lessons.find(
       (_, index) => daysAgo === (lessons.length - index) * LESSON_INTERVAL_DAYS - 1,
     );

@@ -17,10 +17,11 @@ import { ChartLabel } from "./ChartLabel";
 import { getBandCenter, layoutBars, listLabelIndexes } from "./geometry";
 import { useChartSelection } from "./useChartSelection";
 
-const HEIGHT = 176;
+const HEIGHT = 188;
 const PLOT = { top: 24, bottom: 144 };
-const LABEL_BASELINE = 172;
-const LABEL_WIDTH = 30;
+/** Labels that would touch alternate between two lines. */
+const LABEL_BASELINES = [170, 184];
+const LABEL_WIDTH = 28;
 const MIN_AXIS_CENTS = 20;
 
 const VERDICT_COLORS: Record<MappedNote["verdict"], ColorName> = {
@@ -44,6 +45,7 @@ export function IntonationChart({ map }: Props) {
   function renderChart(width: number) {
     const plot = { ...PLOT, width };
     const { bars, getY } = layoutBars(cents, [-axisCents, axisCents], plot);
+    const lineCount = width / notes.length < LABEL_WIDTH ? LABEL_BASELINES.length : 1;
     return (
       <Svg width={width} height={HEIGHT}>
         <Rect
@@ -67,12 +69,12 @@ export function IntonationChart({ map }: Props) {
         {bars.map((bar, index) => (
           <Rect key={index} {...bar} fill={colors[VERDICT_COLORS[notes[index].verdict]]} />
         ))}
-        {listLabelIndexes(notes.length, width, LABEL_WIDTH).map((index) => (
+        {listLabelIndexes(notes.length, width, LABEL_WIDTH / lineCount).map((index, labelIndex) => (
           <ChartLabel
             key={index}
             text={formatNoteName(notes[index].name)}
             x={getBandCenter(index, notes.length, width)}
-            y={LABEL_BASELINE}
+            y={LABEL_BASELINES[labelIndex % lineCount]}
             chartWidth={width}
           />
         ))}

@@ -7,7 +7,7 @@ import { useTheme } from "@/src/theme/useTheme";
 import { ChartCursor } from "./ChartCursor";
 import { ChartFrame, type ChartSelection } from "./ChartFrame";
 import { ChartLabel } from "./ChartLabel";
-import { layoutLine } from "./geometry";
+import { findTopNear, layoutLine } from "./geometry";
 
 const HEIGHT = 140;
 const PLOT = { top: 32, bottom: HEIGHT };
@@ -15,6 +15,7 @@ const DOT_RADIUS = 4;
 /** With less room than this for each point, only the selected one gets a dot. */
 const MIN_DOT_SPACING = 14;
 const LABEL_OFFSET = 11;
+const LABEL_HALF_WIDTH = 16;
 
 type Props = ChartSelection & { trend: ScoreTrend };
 
@@ -59,7 +60,7 @@ export function TrendChart({ trend, ...selection }: Props) {
               key={index}
               text={String(scores[index])}
               x={points[index][0]}
-              y={points[index][1] - LABEL_OFFSET}
+              y={findTopNear(points, points[index][0], LABEL_HALF_WIDTH) - LABEL_OFFSET}
               chartWidth={width}
               color="onAccentSoft"
               isBold

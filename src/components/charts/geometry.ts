@@ -73,3 +73,9 @@ export function layoutLine(values: number[], plot: Plot): LineLayout {
         .y1((point) => point[1])(points) ?? "",
   };
 }
+
+/** Returns the y of the highest point within `distance` of `x`, above which a label is clear. */
+export function findTopNear(points: LineLayout["points"], x: number, distance: number): number {
+  const nearPoints = points.filter((point) => Math.abs(point[0] - x) <= distance);
+  return Math.min(...nearPoints.map((point) => point[1]));
+}

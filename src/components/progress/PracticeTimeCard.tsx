@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { MinutesChart, TARGET_DASHES } from "@/src/components/charts/MinutesChart";
@@ -12,6 +12,7 @@ import {
 } from "@/src/domain/progress/dailyMinutes";
 import { formatMinutes } from "@/src/domain/time";
 import { useProfile } from "@/src/hooks/useProfile";
+import { spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
 const SWATCH_WIDTH = 18;
@@ -22,7 +23,7 @@ export function PracticeTimeCard({ days }: Props) {
   const { colors } = useTheme();
   const { dailyTargetMin } = useProfile();
   return (
-    <Card>
+    <Card style={styles.card}>
       <View>
         <Row isSpread>
           <Text role="heading" variant="overline" color="textMuted">
@@ -49,8 +50,12 @@ export function PracticeTimeCard({ days }: Props) {
         <Text variant="small" color="textMuted">
           {describeTargetDays(days, dailyTargetMin)}
         </Text>
-        <MinutesChart days={days} targetMin={dailyTargetMin} />
       </View>
+      <MinutesChart days={days} targetMin={dailyTargetMin} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { FlatList, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { Banner } from "@/src/components/ui/Banner";
+import { Row } from "@/src/components/ui/Row";
 import { Skeleton } from "@/src/components/ui/Skeleton";
 import { Text } from "@/src/components/ui/Text";
 import { useSessionDays } from "@/src/hooks/useSessions";
@@ -38,9 +39,16 @@ export function SessionList({ header, contentStyle }: Props) {
       ListHeaderComponent={
         <>
           {header}
-          <Text role="heading" variant="section" style={styles.heading}>
-            Sessions
-          </Text>
+          <Row isSpread style={styles.heading}>
+            <Text role="heading" variant="section">
+              Sessions
+            </Text>
+            {!!data?.length && (
+              <Text variant="small" color="textMuted">
+                Tap one to edit it
+              </Text>
+            )}
+          </Row>
         </>
       }
       ListEmptyComponent={
