@@ -1,4 +1,4 @@
-import { BarlineType, Element, Formatter, Stave, VexFlow } from "vexflow/core";
+import { BarlineType, Element, Formatter, Stave } from "vexflow/core";
 
 import type { Dynamic } from "@/src/domain/music/exercise";
 import { splitIntoBars, type Phrase } from "@/src/domain/music/phrase";
@@ -16,13 +16,14 @@ const STAFF_CLEARANCE = 17;
 const DYNAMIC_CLEARANCE = 20;
 const LONE_NOTE_POSITION = 0.3;
 
+/** SMuFL code points. */
 const DYNAMIC_GLYPHS: Record<Dynamic, string> = {
-  pp: VexFlow.Glyphs.dynamicPP,
-  p: VexFlow.Glyphs.dynamicPiano,
-  mp: VexFlow.Glyphs.dynamicMP,
-  mf: VexFlow.Glyphs.dynamicMF,
-  f: VexFlow.Glyphs.dynamicForte,
-  ff: VexFlow.Glyphs.dynamicFF,
+  pp: "\ue52b",
+  p: "\ue520",
+  mp: "\ue52c",
+  mf: "\ue52d",
+  f: "\ue522",
+  ff: "\ue52f",
 };
 
 const measurementContext = { measureText: measureGlyph };

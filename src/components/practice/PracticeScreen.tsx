@@ -71,7 +71,7 @@ export function PracticeScreen() {
         />
         <ListRow
           title="Theory & Ear"
-          subtitle="Reading, listening and solfège"
+          subtitle="Drills and solfège"
           leading={<IconBadge icon={Ear} />}
           trailing={isLocked ? <Badge label="Premium" /> : undefined}
           onPress={() => navigation.navigate("Companion")}

@@ -12,7 +12,8 @@ import { useRecordingState } from "@/src/services/audio/recorder";
 import { spacing } from "@/src/theme/tokens";
 
 import { BeatDots } from "./BeatDots";
-import { LargeNoteName, LargeText } from "./LargeNoteName";
+import { LargeNoteName } from "./LargeNoteName";
+import { LargeText } from "./LargeText";
 import { Needle } from "./Needle";
 
 type Props = { exercise: Exercise; plan: PerformancePlan };

@@ -59,7 +59,7 @@ export function RecordingStage({ exercise, plan, isSaving, onOutcome }: Props) {
     >
       <View style={[getContentStyle(true), styles.stage, isLandscape && styles.columns]}>
         <Card isFlush style={isLandscape ? styles.musicColumn : styles.music}>
-          <ScrollView ref={scrollView} tabIndex={0} contentContainerStyle={styles.musicContent}>
+          <ScrollView ref={scrollView} contentContainerStyle={styles.musicContent}>
             <ExerciseNotation
               exercise={exercise}
               cursor={useRecordingState}
@@ -78,7 +78,7 @@ export function RecordingStage({ exercise, plan, isSaving, onOutcome }: Props) {
 const styles = StyleSheet.create({
   stage: { flex: 1, gap: spacing.md },
   columns: { flexDirection: "row", gap: spacing.xl },
-  music: { flexShrink: 1 },
+  music: { flexShrink: 1, maxHeight: "50%" },
   musicColumn: { flex: 3, alignSelf: "center", maxHeight: "100%" },
   musicContent: { padding: spacing.md },
   readout: { flexGrow: 1, flexShrink: 0 },

@@ -14,9 +14,9 @@ const BASELINE_Y = MAX_BAR_HEIGHT + LABEL_HEIGHT;
 const HEIGHT = 2 * BASELINE_Y;
 const BAR_WIDTH = 12;
 
-type Props = { bars: BarLayout[]; width: number; limitCents: number };
+type Props = { bars: BarLayout[]; width: number; limitCents: number; hasAxisLabels: boolean };
 
-export function CentsBars({ bars, width, limitCents }: Props) {
+export function CentsBars({ bars, width, limitCents, hasAxisLabels }: Props) {
   const { colors } = useTheme();
   const growth = useAnimatedFraction(1);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }));
@@ -54,22 +54,15 @@ export function CentsBars({ bars, width, limitCents }: Props) {
           ))}
         </Svg>
       </Animated.View>
-      <Text
-        {...labelProps}
-        variant="caption"
-        color="textMuted"
-        style={[styles.axisLabel, { top: LABEL_HEIGHT - 2 }]}
-      >
-        ♯
-      </Text>
-      <Text
-        {...labelProps}
-        variant="caption"
-        color="textMuted"
-        style={[styles.axisLabel, { bottom: LABEL_HEIGHT - 2 }]}
-      >
-        ♭
-      </Text>
+      {hasAxisLabels && (
+        <View style={styles.axis}>
+          {["sharp", "flat"].map((label) => (
+            <Text {...labelProps} key={label} variant="caption" color="textMuted">
+              {label}
+            </Text>
+          ))}
+        </View>
+      )}
       {bars.map(
         ({ note, x, label }) =>
           label && (
@@ -92,6 +85,6 @@ export function CentsBars({ bars, width, limitCents }: Props) {
 const styles = StyleSheet.create({
   chart: { height: HEIGHT, pointerEvents: "none" },
   layer: { position: "absolute" },
-  axisLabel: { position: "absolute", left: 4, fontSize: 14 },
+  axis: { flex: 1, justifyContent: "space-between", padding: 4, paddingVertical: 10 },
   label: { position: "absolute", width: LABEL_WIDTH, fontSize: 11, lineHeight: LABEL_HEIGHT },
 });

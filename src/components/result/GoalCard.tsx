@@ -32,6 +32,8 @@ type Props = { goal: Goal; exercise: Exercise; onRecord: (exercise: Exercise) =>
 export function GoalCard({ goal, exercise, onRecord }: Props) {
   const openExercise = useOpenExercise();
   const { headline, finding, fix, worstNote, challenge } = goal;
+  const isReadyToMoveOn = challenge !== null && worstNote?.verdict === "inTune";
+  const offersLongTone = exercise.kind === "scale" && !isReadyToMoveOn;
   return (
     <Card testID="next-goal" background="accentSoft" style={styles.card}>
       <Row gap="sm">
@@ -44,18 +46,18 @@ export function GoalCard({ goal, exercise, onRecord }: Props) {
         {headline}
       </Text>
       <Text color="onAccentSoft">{`${finding} ${fix}`.trim()}</Text>
-      {challenge && (
-        <GoalAction
-          label={`Try it at ${formatChallenge(challenge)}`}
-          onPress={() => onRecord(challenge)}
-        />
-      )}
-      {exercise.kind === "scale" && worstNote && (
+      {offersLongTone && worstNote && (
         <GoalAction
           label={`Practise ${formatNoteName(worstNote.name)} as a long tone`}
           onPress={() =>
             openExercise({ ...createDefaultLongTone(exercise.transposition), note: worstNote.name })
           }
+        />
+      )}
+      {challenge && (
+        <GoalAction
+          label={`Try it at ${formatChallenge(challenge)}`}
+          onPress={() => onRecord(challenge)}
         />
       )}
     </Card>

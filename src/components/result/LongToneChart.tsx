@@ -3,9 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/src/components/ui/Card";
 import { Row } from "@/src/components/ui/Row";
 import { Text } from "@/src/components/ui/Text";
+import { SUSTAIN_BAND_CENTS } from "@/src/domain/feedback/intonation";
 import type { NoteFeedback } from "@/src/domain/feedback/noteFeedback";
 import { formatNoteName } from "@/src/domain/music/notes";
-import { spacing } from "@/src/theme/tokens";
+import { spacing, typography } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
 import { formatPitchResult, formatSteadiness, VERDICT_COLORS } from "./noteLabels";
@@ -13,10 +14,15 @@ import { PitchTrace } from "./PitchTrace";
 import { Statistic } from "./Statistic";
 
 const VALUES_PER_SEC = 10;
-/** Sustain counts the time inside this band. */
-const SUSTAIN_BAND_CENTS = 20;
+
 const LIMIT_CENTS = 50;
 const CHART_HEIGHT = 150;
+const AXIS_TEXT = {
+  variant: "caption",
+  color: "textMuted",
+  align: "right",
+  allowFontScaling: false,
+} as const;
 
 type Props = { note: NoteFeedback; pitchTrace: (number | null)[]; targetSec: number };
 
@@ -41,17 +47,12 @@ export function LongToneChart({ note, pitchTrace, targetSec }: Props) {
       >
         <Row gap="sm">
           <View style={styles.axis}>
-            {["sharp", `+${SUSTAIN_BAND_CENTS}`, `−${SUSTAIN_BAND_CENTS}`, "flat"].map((label) => (
-              <Text
-                key={label}
-                variant="caption"
-                color="textMuted"
-                align="right"
-                maxFontSizeMultiplier={1.4}
-              >
-                {label}
-              </Text>
-            ))}
+            <Text {...AXIS_TEXT}>sharp</Text>
+            <View style={styles.bandEdges}>
+              <Text {...AXIS_TEXT}>+{SUSTAIN_BAND_CENTS}</Text>
+              <Text {...AXIS_TEXT}>−{SUSTAIN_BAND_CENTS}</Text>
+            </View>
+            <Text {...AXIS_TEXT}>flat</Text>
           </View>
           <View style={styles.plot}>
             <PitchTrace
@@ -87,6 +88,10 @@ export function LongToneChart({ note, pitchTrace, targetSec }: Props) {
 
 const styles = StyleSheet.create({
   axis: { height: CHART_HEIGHT, justifyContent: "space-between" },
+  bandEdges: {
+    height: (CHART_HEIGHT * SUSTAIN_BAND_CENTS) / LIMIT_CENTS + typography.caption.lineHeight,
+    justifyContent: "space-between",
+  },
   plot: { flex: 1 },
   statistics: { paddingTop: spacing.md, borderTopWidth: 1 },
 });

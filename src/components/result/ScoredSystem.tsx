@@ -1,11 +1,12 @@
 import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
 import ChevronsRight from "lucide-react-native/icons/chevrons-right";
-import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { useRef, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import type { SystemLayout } from "@/src/components/notation/types";
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
 import type { NoteFeedback } from "@/src/domain/feedback/noteFeedback";
 import { formatNoteName, getPitchClass } from "@/src/domain/music/notes";
 import { radii, spacing } from "@/src/theme/tokens";
@@ -16,7 +17,6 @@ import { CentsBars } from "./CentsBars";
 import { formatSpokenResult } from "./noteLabels";
 
 const HIGHLIGHT_WIDTH = 26;
-const EDGE_TOUCH_WIDTH = 22;
 const NAME_HEIGHT = 16;
 const TIMING_ICON_SIZE = 14;
 
@@ -41,6 +41,14 @@ export function ScoredSystem({ system, staff, notes, selectedIndex, onSelect }: 
   );
   const selectedBar = bars.find(({ note }) => note.index === selectedIndex);
   const hasTimingMarks = bars.some(({ note }) => note.timing === "early" || note.timing === "late");
+  const pressedX = useRef(0);
+
+  /** The whole system is one target, since a note's column is narrower than a thumb. */
+  function selectNearestNote(): void {
+    const distances = bars.map(({ x }) => Math.abs(x - pressedX.current));
+    const nearestBar = bars[distances.indexOf(Math.min(...distances))];
+    if (nearestBar) onSelect(nearestBar.note.index);
+  }
 
   return (
     <View style={styles.system}>
@@ -53,7 +61,12 @@ export function ScoredSystem({ system, staff, notes, selectedIndex, onSelect }: 
         />
       )}
       {staff}
-      <CentsBars bars={bars} width={system.width} limitCents={limitCents} />
+      <CentsBars
+        bars={bars}
+        width={system.width}
+        limitCents={limitCents}
+        hasAxisLabels={system.notes[0].index === 0}
+      />
       <View aria-hidden style={{ height: NAME_HEIGHT + (hasTimingMarks ? TIMING_ICON_SIZE : 0) }}>
         {bars.map(({ note, x }) => (
           <View key={note.index} style={[styles.name, { left: x - HIGHLIGHT_WIDTH / 2 }]}>
@@ -71,20 +84,12 @@ export function ScoredSystem({ system, staff, notes, selectedIndex, onSelect }: 
           </View>
         ))}
       </View>
-      {bars.map(({ note, x }, column) => {
-        const left = column > 0 ? (bars[column - 1].x + x) / 2 : x - EDGE_TOUCH_WIDTH;
-        const right =
-          column < bars.length - 1 ? (bars[column + 1].x + x) / 2 : x + EDGE_TOUCH_WIDTH;
-        return (
-          <Pressable
-            key={note.index}
-            role="button"
-            aria-label={formatSpokenResult(note)}
-            onPress={() => onSelect(note.index)}
-            style={[styles.column, { left, width: right - left }]}
-          />
-        );
-      })}
+      <Touchable
+        aria-label={bars.map(({ note }) => formatSpokenResult(note)).join(". ")}
+        style={StyleSheet.absoluteFill}
+        onPressIn={({ nativeEvent }) => (pressedX.current = nativeEvent.locationX ?? 0)}
+        onPress={selectNearestNote}
+      />
     </View>
   );
 }
@@ -99,5 +104,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
   },
   name: { position: "absolute", width: HIGHLIGHT_WIDTH, alignItems: "center" },
-  column: { position: "absolute", top: 0, bottom: 0 },
 });

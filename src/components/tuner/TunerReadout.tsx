@@ -1,8 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { LargeNoteName, LargeText } from "@/src/components/recording/LargeNoteName";
+import { LargeNoteName } from "@/src/components/recording/LargeNoteName";
+import { LargeText } from "@/src/components/recording/LargeText";
 import { Needle } from "@/src/components/recording/Needle";
 import { PitchTrace } from "@/src/components/result/PitchTrace";
+import { Card } from "@/src/components/ui/Card";
 import { Text } from "@/src/components/ui/Text";
 import { IN_TUNE_CENTS } from "@/src/domain/feedback/intonation";
 import { buildTunerTrace, createReading, formatReading } from "@/src/domain/feedback/liveReading";
@@ -59,15 +61,20 @@ export function TunerReadout({ soundingOffset, a4Hz, referenceMidi }: Props) {
       </View>
       <Needle cents={cents} />
       {height >= MIN_WINDOW_HEIGHT_FOR_TRACE && (
-        <PitchTrace
-          values={buildTunerTrace(readings)}
-          length={TUNER_HISTORY_LENGTH}
-          limitCents={TRACE_LIMIT_CENTS}
-          bandCents={IN_TUNE_CENTS}
-          height={TRACE_HEIGHT}
-          lineColor={colors.onHero}
-          bandColor={colors.heroOverlay}
-        />
+        <Card background="heroOverlay" style={styles.trace}>
+          <Text variant="overline" color="onHero">
+            Last 8 seconds
+          </Text>
+          <PitchTrace
+            values={buildTunerTrace(readings)}
+            length={TUNER_HISTORY_LENGTH}
+            limitCents={TRACE_LIMIT_CENTS}
+            bandCents={IN_TUNE_CENTS}
+            height={TRACE_HEIGHT}
+            lineColor={colors.onHero}
+            bandColor={colors.heroOverlay}
+          />
+        </Card>
       )}
     </View>
   );
@@ -75,4 +82,5 @@ export function TunerReadout({ soundingOffset, a4Hz, referenceMidi }: Props) {
 
 const styles = StyleSheet.create({
   readout: { flexGrow: 1, justifyContent: "space-evenly", gap: spacing.sm },
+  trace: { gap: spacing.xs },
 });

@@ -5,6 +5,7 @@ import {
   type Transposition,
 } from "@/src/domain/music/instruments";
 import { SEMITONES_PER_OCTAVE, wrapChroma } from "@/src/domain/music/notes";
+import { getMedian } from "@/src/domain/scoring/statistics";
 
 import { formatDeviation, getDirection } from "./intonation";
 import type { ScoredPerformance } from "./noteFeedback";
@@ -34,11 +35,11 @@ export function findRetuneAdvice({
   noteResults,
   a4Hz,
 }: ScoredPerformance): string | null {
-  const deviations = noteResults
-    .flatMap(({ status, centsAvg }) => (status === "detected" ? (centsAvg ?? []) : []))
-    .sort((a, b) => a - b);
+  const deviations = noteResults.flatMap(({ status, centsAvg }) =>
+    status === "detected" ? (centsAvg ?? []) : [],
+  );
   if (deviations.length < MIN_RETUNE_NOTE_COUNT) return null;
-  const median = deviations[Math.floor(deviations.length / 2)];
+  const median = getMedian(deviations);
   const leaningCount = deviations.filter(
     (cents) => cents * Math.sign(median) >= MIN_LEAN_CENTS,
   ).length;

@@ -1,3 +1,5 @@
+import { getMean } from "@/src/domain/scoring/statistics";
+
 import { ON_TIME_MS, type NoteFeedback } from "./noteFeedback";
 
 export type TempoTrend = "rushing" | "dragging" | "uneven" | "steady";
@@ -11,10 +13,6 @@ export const TEMPO_TREND_LABELS: Record<TempoTrend, string> = {
   uneven: "Your timing was uneven",
   steady: "You kept a steady beat",
 };
-
-function getMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
 
 /** Compares the last third of the onsets with the first, since a constant offset is latency. */
 export function getTempoTrend(notes: readonly NoteFeedback[]): TempoTrend {

@@ -4,7 +4,6 @@ import {
   updateScale,
 } from "@/src/domain/music/exerciseSettings";
 import { DYNAMICS } from "@/src/domain/music/exercise";
-import { TRANSPOSITIONS } from "@/src/domain/music/instruments";
 import { buildExercisePhrase, type Phrase } from "@/src/domain/music/phrase";
 import { listScaleKeys, SCALE_MODES } from "@/src/domain/music/scales";
 
@@ -12,6 +11,7 @@ import glyphs from "../glyphs.json";
 import { layoutPhrase } from "../layoutPhrase";
 
 const NARROW_WIDTH = 256;
+const NOTEHEAD_WIDTH = 12;
 
 function listGlyphNames(path: string) {
   return Object.values(glyphs)
@@ -30,12 +30,13 @@ function listNotes(layout: ReturnType<typeof layoutPhrase>) {
   return layout.systems.flatMap((system) => system.notes);
 }
 
-test.each(TRANSPOSITIONS)(
-  "every $id scale keeps its notes apart and inside a narrow staff",
-  (row) => {
-    for (const mode of SCALE_MODES) {
+// The highest part in the treble clef and the lowest in the bass clef.
+describe.each(["flute", "tuba"] as const)("%s", (transposition) => {
+  test.each(SCALE_MODES)(
+    "every %s scale keeps its notes apart and inside a narrow staff",
+    (mode) => {
       for (const key of listScaleKeys(mode)) {
-        const scale = updateScale(createDefaultScale(row.id), {
+        const scale = updateScale(createDefaultScale(transposition), {
           key,
           mode,
           octaves: 2,
@@ -45,11 +46,11 @@ test.each(TRANSPOSITIONS)(
         const gaps = layout.systems.flatMap(({ notes }) =>
           notes.map((note, index) => (notes[index + 1]?.x ?? NARROW_WIDTH) - note.x),
         );
-        expect(Math.min(...gaps)).toBeGreaterThan(12 * layout.scale);
+        expect(Math.min(...gaps)).toBeGreaterThan(NOTEHEAD_WIDTH * layout.scale);
       }
-    }
-  },
-);
+    },
+  );
+});
 
 test("notes keep their phrase index across systems", () => {
   const indexes = listNotes(layoutScale({ mode: "chromatic", octaves: 2 })).map(

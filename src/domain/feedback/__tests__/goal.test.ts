@@ -100,6 +100,14 @@ test.each([
   expect(goal.fix).toContain(expected);
 });
 
+test("a long tone held off pitch is not blamed on breath", () => {
+  const performance = createPerformance(
+    { exercise: createDefaultLongTone("trumpet"), rhythm: 0 },
+    () => ({ centsAvg: 30 }),
+  );
+  expect(buildGoal(performance).fix).toContain("centre the pitch first");
+});
+
 test("tone advice is added when tone is weakest", () => {
   expect(buildGoal(createPerformance({ tone: 60 })).fix).toContain("Keep the air moving evenly");
 });
