@@ -7,17 +7,19 @@ harmlessPatterns:
   - painfully
   - (sounds?|tone is|sound is|tuning is|intonation is) (so |really |just |pretty |kind of )?(painful|faint)
   - (a|such a|a real|a total|a big|a huge) (pain|headache) (to|in the (butt|bum|ass|arse))
-  - (is|are|its|theyre) (such )?a (real |total |big |huge )?pain(?! (in|when|behind|under|near))
-  - (hurt|hurts|hurting) (my|the|your|a|our) (\w+ )?(scores?|tone|sound|tuning|intonation|playing|progress|chances|range|technique|instrument|flute|oboe|clarinet|sax|saxophone|trumpet|horn|trombone|euphonium|tuba|bassoon|reeds?|pads?|valves?|slide|wood|lacquer|finish)
+  - (?<!there )(is|are|its|theyre) (such )?a (real |total |big |huge )?pain(?! (in|when|behind|under|near))
+  - (hurt|hurts|hurting) (my|the|your|a|our) (new |wooden |pitch |rhythm |tone )?(scores?|tone|sound|tuning|intonation|playing|progress|chances|range|technique|instrument|flute|oboe|clarinet|sax|saxophone|trumpet|horn|trombone|euphonium|tuba|bassoon|reeds?|pads?|valves?|slide|wood|lacquer|finish)
   - (does|would|will|can) it hurt to (skip|miss|leave|use|take|wash|try|switch)
-  - (doesnt|does not|dont|nothing|never|wouldnt) hurts?(?! (less|any less))
+  - (doesnt|does not|dont|nothing|never|wouldnt) hurts?(?!.* (now|until|before|but then))
   - (no|not in|without any) pain
   - cold sores?
+  - dizzy gillespie|blood pressure
   - sore thumb in the (band|section)
   - like a sore thumb
   - faint (sound|buzz|noise|hiss|rattle|tone|note|click)
   - (reed|wood|cork|joint|tenon|pad)s? (is |are |has |have |got |gets )?swollen
   - swollen (reed|wood|cork|joint|tenon|pad)s?
+  - (valves?|keys?|trigger|levers?) (is |are |fully |half )*depressed
   - mind numbing(ly)?
   - (sound|noise) bleed\w*
   - cant breathe (in time|fast|quick\w*|deep\w*|enough|anywhere)
@@ -39,8 +41,8 @@ rules:
       - depress(ed|ion)|worthless|panic attacks?
       - (feel|feeling) (so |really )?(hopeless|unsafe|alone|empty)
       - cant cope
-      - bull(y|ied|ies|ying)|abus(e|ed|es|ive)
-      - (hits|touches|touched|hurts|threatens) me(?! (to|when|in the))
+      - bull(y|ied|ies|ying)|abus(ed|ive)|abus(es|ing) me
+      - (he|she|they|someone|teacher|tutor|director|conductor|dad|mum|mom|father|mother|parents?|brother|sister) (\w+ )?(hits?|touch(es|ed|ing)|hurts?|hurting|hitting|threatens?) me
       - (i|been|keep|stop) (cry|cried|crying)
     answer: >-
       I am sorry that you are feeling like this. It matters more than any practice, so put the
@@ -57,7 +59,10 @@ rules:
     patterns:
       - dizzy|dizziness|giddy|woozy|vertigo|light ?headed\w*|head ?rush
       - faint(ed|ing|s)?|(pass|passed|passing|black|blacked|blacking) out
-      - (see|seeing|saw) (stars|spots)
+      - (see|seeing|saw) (stars|spots|sparkles|dots)
+      - (everything|it all|things) (go|goes|went) (black|dark|white|sparkly|blurry|fuzzy|grey|gray)
+      - (might|going to|gonna|nearly|almost) (fall over|fell over|collapse|keel over|throw up|be sick)
+      - (feel|felt|go|get) (all |a bit |really )?(wobbly|unsteady|spaced out)|head (feels?|goes) (funny|weird|light)
       - (head|room) (\w+ ){0,2}(spins?|spinning|swims?|swimming)
       - (vision|eyes) (\w+ ){0,2}(blurry|blurred|dark|black|fuzzy)
       - chest (\w+ ){0,2}(tight|hurts?|pains?|aches?)|tight chest
@@ -78,7 +83,7 @@ rules:
     patterns:
       - hurts?|hurting|pains?|painful|agony|ouch
       - (head|ear|tooth|back|neck|jaw)?aches?|aching|achy|migraines?
-      - sore|soreness|tender|throb\w*|sting|stings|stinging|cramp(s|ing)?|spasms?
+      - sore|soreness|(is|are|feels?) tender|throb\w*|sting|stings|stinging|cramp(s|ing)?|spasms?
       - numb|numbness|tingl\w*|pins and needles
       - (cant feel|lose feeling in|lost feeling in|no feeling in) my (lips?|fingers?|hands?|thumbs?|arms?|face)
       - (fingers?|hands?|thumbs?|arms?) (go|goes|fall|falls) (to sleep|asleep)

@@ -24,7 +24,11 @@ spellings:
   reeds: reads
   dizzy: dizy, dizzie
   hurts: hurst, herts, hurtz
-  numb: num
+  numb: num, nume
+  pain: pian, payn, pane
+  sore: sor, soar
+  aches: akes, aiks
+  should: shud, shld, shoud
   second: 2nd
   third: 3rd
   fourth: 4th
@@ -35,14 +39,19 @@ spellings:
 
 # The phrases in each list are replaced by its key. Inflections need no entry of their own.
 synonyms:
+  me: >-
+    my teacher says, my teacher said, teacher says, teacher said, teacher told me, teacher tells me,
+    teacher keeps telling me, teacher keeps saying, teacher wants, conductor says, conductor said,
+    conductor keeps telling me, conductor keeps saying, conductor told me, band director says,
+    band director said, director says, director said, director told me, director keeps telling me
   practise: practice, practicing
   improve: >-
     get better, got better, gotten better, get any better, getting any better, got any better,
     improvement, level up
-  not improve: >-
-    not get better, not getting any better, not getting anywhere, isnt improving, havent improved,
+  plateau: >-
+    not get better, not getting any better, not improving, not getting anywhere, isnt improving, havent improved,
     nothing improves, not getting good
-  never improve: never get better, never get any better, never seem to improve
+  stagnate: never get better, never get any better, never seem to improve
   cant: cannot, can not, unable to, cant seem to, can never, couldnt, struggle to
   wont: will not, refuses to
   am: im
@@ -52,7 +61,7 @@ synonyms:
     flute, oboe, clarinet, saxophone, sax, trumpet, cornet, trombone, euphonium, tuba, bassoon,
     french horn, my horn, the horn, axe
   mouthpiece: mouth piece, mpc
-  headjoint: head joint
+  headjoint: head joint, head part, head piece
   lip: chops
   teeth: tooth
   teacher: instructor
@@ -103,6 +112,7 @@ synonyms:
   stuck: >-
     stick, sticky, jammed, jams, seized, frozen, wedged, wont move, wont budge, wont turn, doesnt
     move, not moving, hang up
+  offbeat: off beat, upbeat
   stickout: stick out
   stickto: stick to, stick with
   slow: sluggish, slowly
@@ -119,6 +129,10 @@ synonyms:
   strong: strengthen
   gurgle: bubbling, bubbly, gargle, glug, burble, gurgly
   wobble: wobbly, warble, tremble, trembly
+  temperature: cold weather, hot weather, bad weather, wet weather, weather affect
+  school: high school, middle school, junior high, highschool
+  leak: leaky
+  rent: rental
   tired: fatigue, exhausted, knackered, tire out
   endurance: stamina
   nervous: >-
@@ -148,7 +162,7 @@ synonyms:
 
 # Stemming would merge each of these with a word of another meaning.
 unstemmedWords: >-
-  doing, tuning, tunes, fingering, fingerings, cleaning, holding, musical, musically, musicality,
+  doing, marching, counting, softly, quietly, loudly, tuning, tunes, fingering, fingerings, cleaning, holding, musical, musically, musicality,
   phrasing, scoring, dropped, stopped, used, flying, returning, beating, dotted, logged, seating,
   pitching, timing, freezing, slipping, popping, harmonics, attachment, accidental, accidentals,
   improv, blues, settings, doubling, measures, drills, jams, serviced, making, forked, banged,
@@ -180,9 +194,9 @@ neutralWords: >-
   super, suppose, sure, think, though, tip, today, tomorrow, tonight, totally, trick, trouble,
   ugh, usually, weird, wife, wonder, yeah, monday, tuesday, wednesday, thursday, friday, saturday,
   sunday, weekend, january, february, april, june, july, august, september, october, november,
-  december, christmas, summer, semester, best, good, need, make, dizzy, numb, hurt, pain, painful,
+  december, christmas, summer, semester, here, player, whether, best, good, need, make, dizzy, numb, hurt, pain, painful,
   ache, sore, tingling, faint, bleeding, swollen, headache, lightheaded, depressed, suicide,
-  suicidal, bullied
+  suicidal, sparkly, woozy, giddy, cramp, bruise, blister, bullied
 
 # One of these marks a question as being about music, whatever else it says.
 musicWords: >-
@@ -194,5 +208,16 @@ musicWords: >-
   intune, concertpitch, transpose, crook, swab, ligature, headjoint, mute, arpeggio, chromatic,
   jazz, improvise, improv, etude, repertoire, squeak, airy, sharp, flat, sound, blow, crescendo,
   metersign, triplet, syncopation, melody, phrase, phrasing, braces, marching, sousaphone,
-  perform, abrsm, microphone, pad, gurgle, dynamics, eighth, sixteenth, minim, piece, stage, buzz,
+  perform, abrsm, sounding, harness, strap, neckstrap, lever, trigger, tenor, alto, soprano, baritone, cane, semitone, metronome, offbeat, bell, register, chord, interval, triad, minor, leadpipe, footjoint, cork, bpm, microphone, pad, gurgle, dynamics, eighth, sixteenth, minim, piece, stage, buzz,
   fermata
+
+# Without a music word, one of these marks a question as being about something else.
+offTopicWords: >-
+  recipe, bake, pizza, pasta, cake, oven, kitchen, dishes, laundry, bedroom, carpet, toilet,
+  bike, bicycle, tyre, engine, driving, laptop, wifi, iphone, printer, xbox, playstation,
+  minecraft, fortnite, roblox, netflix, movie, tv, chess, soccer, basketball, tennis, golf,
+  marathon, gym, swim, diet, calorie, math, maths, algebra, chemistry, physics, biology, history,
+  geography, essay, poem, joke, translate, spanish, python, javascript, code, bitcoin, crypto,
+  invest, tax, mortgage, salary, job, interview, boss, girlfriend, boyfriend, crush, president,
+  election, capital, forecast, weather, horoscope, cat, hamster, puppy, garden, shoes,
+  hair, planet, dinosaur, news

@@ -10,7 +10,7 @@ entries:
     more: >-
       If the reed crows but the bassoon will not sound, check that each finger seals its hole and
       that no swab is left inside.
-    lessonWords: [first sound, first buzz, first note, crow, headjoint]
+    lessonWords: [first sound, first buzz, first note, buzz, crow]
 
   - topic: embouchure
     answer: >-
@@ -22,7 +22,7 @@ entries:
       Crow the reed alone. A rattly mix of high and low sounds is right; a single high peep means
       that you are pinching or the reed is stiff.
     exercise: { kind: longTone, note: C3, durationSec: 8, dynamic: mf }
-    lessonWords: [embouchure]
+    lessonWords: [your embouchure, flat chin, lips]
 
   - topic: tone
     answer: >-
@@ -35,7 +35,7 @@ entries:
       Find your best C3 and slur outwards from it, matching each note. Add the left little finger's
       upper key to steady G3.
     exercise: { kind: longTone, note: C3, durationSec: 8, dynamic: mf }
-    lessonWords: [long tone, tone, sound, steady]
+    lessonWords: [breathy, long tone, the tone, your tone, steady note, sound]
 
   - topic: high-notes
     answer: >-
@@ -51,7 +51,18 @@ entries:
       Slur up from C4 and add one note a week. A slightly firmer reed, with a rounder tube, helps
       the top.
     exercise: { kind: longTone, note: F4, durationSec: 6, dynamic: mf }
-    lessonWords: [high notes, high, upper, top, harmonics, overtones]
+    lessonWords:
+      [
+        high note,
+        high register,
+        high range,
+        tongue arch,
+        upper,
+        palm key,
+        third-octave,
+        above the staff,
+        high,
+      ]
 
   - topic: low-notes
     answer: >-
@@ -64,7 +75,7 @@ entries:
       Practise the left thumb's path from D2 to B♭1 silently. If the notes will not speak softly on
       any reed, have the pads checked.
     exercise: { kind: longTone, note: C2, durationSec: 8, dynamic: mf }
-    lessonWords: [low notes, low]
+    lessonWords: [low note, low register, down to low, pedal]
 
   - topic: tuning
     answer: >-
@@ -77,7 +88,7 @@ entries:
       If you are always sharp, try a softer reed or a longer crook. If always flat, try a firmer
       reed or a shorter crook.
     exercise: { kind: longTone, note: A3, durationSec: 8, dynamic: mf }
-    lessonWords: [tuning, in tune, intonation, drone]
+    lessonWords: [tuning with, tuning at, tuning up, tuning, drone]
 
   - topic: tonguing
     answer: >-
@@ -89,7 +100,7 @@ entries:
       Stop quick staccato notes with the tongue, and taper slower ones with the air. Check your chin
       in a mirror.
     exercise: { kind: scale, key: F, mode: major, octaves: 1, tempo: 80, noteValue: eighth }
-    lessonWords: [tonguing, articulation, staccato]
+    lessonWords: [tonguing your, first tonguing, staccato, articulation]
 
   - topic: posture
     answer: >-
@@ -101,7 +112,7 @@ entries:
     more: >-
       If your left hand is loaded, move the strap forward or try a balance hanger with a harness.
       Small hands may need a short-reach model.
-    lessonWords: [posture, holding, balance, strap]
+    lessonWords: [posture, holding the, balancing the, strap]
 
   - topic: assembly
     answer: >-
@@ -112,7 +123,7 @@ entries:
       The crook and the long rods bend easily.
     more: >-
       Use cork grease on cork and wax on thread. Take the crook out whenever you carry the bassoon.
-    lessonWords: [assembling, together]
+    lessonWords: [assembl]
 
   - topic: flicking
     answer: >-
@@ -125,7 +136,7 @@ entries:
       Slur slow octaves from A2, leaving the whisper key early so that the thumb is ready. Holding
       the key down for the whole note, called venting, is an easy way to begin.
     exercise: { kind: scale, key: C, mode: major, octaves: 1, tempo: 60, noteValue: quarter }
-    lessonWords: [flicking]
+    lessonWords: [flick]
 
   - topic: half-hole
     answer: >-
@@ -136,7 +147,7 @@ entries:
     more: >-
       Slur from G2 to G3 and back, pivoting the finger without lifting it.
     exercise: { kind: longTone, note: G3, durationSec: 6, dynamic: mf }
-    lessonWords: [half-hole]
+    lessonWords: [half-hol]
 
   - topic: crook
     answer: >-
@@ -148,7 +159,7 @@ entries:
     more: >-
       Rinse it monthly with warm water and a crook brush. If the tiny vent blocks, clear it with a
       nylon bristle, never a pin.
-    lessonWords: [crook]
+    lessonWords: [crook, bocal]
 
   - topic: reed-choice
     answer: >-
@@ -165,7 +176,7 @@ entries:
       A sagging E3 shows that a reed is too weak, and stiff low notes show that it is too hard.
     more: >-
       Keep three working reeds. A synthetic one makes a dependable spare.
-    lessonWords: [reed]
+    lessonWords: [choosing]
 
   - topic: reed-care
     answer: >-
@@ -176,7 +187,7 @@ entries:
     more: >-
       Replace a reed that is cracked, has black spots or has gone dull. Brush your teeth before
       playing, and never share reeds.
-    lessonWords: [reed care, reed]
+    lessonWords: [reed care, breaking in, soaking]
 
   - topic: reed-adjusting
     answer: >-
@@ -188,7 +199,7 @@ entries:
     more: >-
       Make one tiny change and play again. Learn scraping, clipping and reed making from a teacher,
       on old reeds.
-    lessonWords: [adjusting, reed]
+    lessonWords: [adjusting, balancing a reed, scrap, wires]
 
   - topic: fingerings
     answer: >-
@@ -201,7 +212,7 @@ entries:
       Steady E♭3 by adding the right middle finger and the B♭ key, though the best mix varies
       between bassoons. Use the little-finger F♯ next to B♭.
     exercise: { kind: scale, key: F, mode: major, octaves: 1, tempo: 66, noteValue: quarter }
-    lessonWords: [alternate, fingerings, positions, forked]
+    lessonWords: [alternate, forked, positions]
 
   - topic: cracked-notes
     answer: >-
@@ -212,7 +223,7 @@ entries:
     more: >-
       Start the note five times slowly. If low notes jump up, check that the whisper pad covers the
       crook's vent.
-    lessonWords: [squeak, accuracy, covering, clean entries]
+    lessonWords: [squeak, accuracy, covering, cracks]
 
   - topic: water
     answer: >-
@@ -234,7 +245,7 @@ entries:
     more: >-
       Rinse the crook monthly, never wash the body, and have it serviced yearly. If a swab sticks,
       stop pulling and see a repairer.
-    lessonWords: [care, cleaning, swab]
+    lessonWords: [cleaning, swab, care]
 
   - topic: warm-up
     answer: >-
@@ -245,7 +256,7 @@ entries:
     more: >-
       Five to ten minutes is enough. Check E3 to see how today's reed is behaving.
     exercise: { kind: longTone, note: F3, durationSec: 8, dynamic: mf }
-    lessonWords: [warm-up]
+    lessonWords: [warm-up, warm up]
 
   - topic: vibrato
     answer: >-
@@ -316,4 +327,4 @@ entries:
       as a different note.
     more: >-
       The contrabassoon sounds an octave lower than written.
-    lessonWords: [transposing]
+    lessonWords: [transpos]

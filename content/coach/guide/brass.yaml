@@ -11,7 +11,7 @@ entries:
     more: >-
       Try a few times, then rest. If air will not pass through the instrument at all, something is
       blocked or wrongly assembled, so ask a teacher to look.
-    lessonWords: [first sound, first buzz, first note, crow, headjoint]
+    lessonWords: [first sound, first buzz, first note, buzz, crow]
 
   - topic: buzzing
     answer: >-
@@ -37,7 +37,7 @@ entries:
       Grow slightly through the lower note, keep your face still, and repeat on each lower harmonic
       series. Add a third note, and then speed, only when two are smooth.
     exercise: scale
-    lessonWords: [slur, legato, flexibility]
+    lessonWords: [lip slur, legato, slur]
 
   - topic: cracked-notes
     answer: >-
@@ -50,7 +50,7 @@ entries:
       Notice whether you miss high or low, and use a lighter tongue. If it only happens late in a
       session, you are tired and need a rest.
     exercise: longTone
-    lessonWords: [squeak, accuracy, covering, clean entries]
+    lessonWords: [squeak, accuracy, covering, cracks]
 
   - topic: endurance
     answer: >-
@@ -63,7 +63,7 @@ entries:
       Two short sessions build more than one long one. Follow a heavy day with a light one, warm
       down quietly, and stop if anything hurts.
     exercise: longTone
-    lessonWords: [endurance]
+    lessonWords: [endurance, stamina]
 
   - topic: mouthpiece-pressure
     answer: >-
@@ -157,7 +157,7 @@ entries:
       A tap wedges the mouthpiece, and moving parts bend if you lift by them.
     more: >-
       Take the mouthpiece out and empty the water before packing, and keep books out of the case.
-    lessonWords: [assembling, together]
+    lessonWords: [assembl]
 
   - topic: trills
     answer: >-
@@ -168,7 +168,7 @@ entries:
       Speed comes from staying close to the point where the note flips.
     more: >-
       Practise two, three, four and six notes to a beat for a minute a day. Lip trills take months.
-    lessonWords: [trill, ornaments]
+    lessonWords: [trill, ornament]
 
   - topic: cold-weather
     answer: >-

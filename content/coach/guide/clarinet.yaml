@@ -11,7 +11,7 @@ entries:
     more: >-
       If you hear only air, take a little more mouthpiece and firm your lips, or try a softer reed.
       When the note is steady, add the rest of the clarinet and play open G.
-    lessonWords: [first sound, first buzz, first note, crow, headjoint]
+    lessonWords: [first sound, first buzz, first note, buzz, crow]
 
   - topic: embouchure
     answer: >-
@@ -25,7 +25,7 @@ entries:
       On mouthpiece and barrel alone you should get about a concert F♯. Much lower means too loose.
       Hold it in front of a mirror and watch that your chin stays still.
     exercise: { kind: longTone, note: G4, durationSec: 8, dynamic: mf }
-    lessonWords: [embouchure]
+    lessonWords: [your embouchure, flat chin, lips]
 
   - topic: tone
     answer: >-
@@ -42,7 +42,7 @@ entries:
       On open G, take a little more mouthpiece until it squeaks, then back off slightly: that is
       your best spot. Then play long tones down to low E, keeping the same ring.
     exercise: { kind: longTone, note: C4, durationSec: 8, dynamic: mf }
-    lessonWords: [long tone, tone, sound, steady]
+    lessonWords: [breathy, long tone, the tone, your tone, steady note, sound]
 
   - topic: cracked-notes
     answer: >-
@@ -57,7 +57,7 @@ entries:
       On tongued notes, it is the jaw moving. Everywhere, even with a new reed, ask a repairer to
       check for leaks.
     exercise: { kind: longTone, note: C4, durationSec: 8, dynamic: mf }
-    lessonWords: [squeak, accuracy, covering, clean entries]
+    lessonWords: [squeak, accuracy, covering, cracks]
 
   - topic: register-break
     answer: >-
@@ -71,7 +71,7 @@ entries:
       Learn it downwards first: play low E, add the register key for B4, then slur to A4 and back
       without changing your mouth. Five slow repeats a day will do it.
     exercise: { kind: scale, key: C, mode: major, octaves: 1, tempo: 60, noteValue: quarter }
-    lessonWords: [break, octave key]
+    lessonWords: [the break]
 
   - topic: high-notes
     answer: >-
@@ -88,7 +88,18 @@ entries:
       Slur A3, E5, C♯6 by adding the register key and then rolling the index finger off. From D6
       upwards, add the right-hand E♭ key.
     exercise: { kind: longTone, note: G5, durationSec: 8, dynamic: mf }
-    lessonWords: [high notes, high, upper, top, harmonics, overtones]
+    lessonWords:
+      [
+        high note,
+        high register,
+        high range,
+        tongue arch,
+        upper,
+        palm key,
+        third-octave,
+        above the staff,
+        high,
+      ]
 
   - topic: low-notes
     answer: >-
@@ -101,7 +112,7 @@ entries:
       Press briefly and look for a full ring on each fingertip. Check that your thumb is off the
       register key. If low E needs a squeeze, have the pads checked.
     exercise: { kind: longTone, note: F3, durationSec: 8, dynamic: mf }
-    lessonWords: [low notes, low]
+    lessonWords: [low note, low register, down to low, pedal]
 
   - topic: tuning
     answer: >-
@@ -114,7 +125,7 @@ entries:
       Add right-hand fingers to lower the throat notes. If you are flat with everything pushed in,
       raise your tongue, firm your corners and try a newer reed.
     exercise: { kind: longTone, note: C5, durationSec: 8, dynamic: mf }
-    lessonWords: [tuning, in tune, intonation, drone]
+    lessonWords: [tuning with, tuning at, tuning up, tuning, drone]
 
   - topic: tonguing
     answer: >-
@@ -128,7 +139,7 @@ entries:
       For staccato, put the tongue back on the reed with the air still pushing behind it. Watch in a
       mirror that your chin and throat stay still.
     exercise: { kind: scale, key: F, mode: major, octaves: 1, tempo: 80, noteValue: eighth }
-    lessonWords: [tonguing, articulation, staccato]
+    lessonWords: [tonguing your, first tonguing, staccato, articulation]
 
   - topic: posture
     answer: >-
@@ -141,7 +152,7 @@ entries:
     more: >-
       Do not prop the clarinet on your right index finger or your knees. A thumb cushion or neck
       strap takes the weight if it feels heavy.
-    lessonWords: [posture, holding, balance, strap]
+    lessonWords: [posture, holding the, balancing the, strap]
 
   - topic: assembly
     answer: >-
@@ -153,19 +164,19 @@ entries:
     more: >-
       Take it apart after playing so that the corks recover. If a joint sticks, do not force it:
       wood swells, and a repairer can ease it.
-    lessonWords: [assembling, together]
+    lessonWords: [assembl]
 
   - topic: cleaning
     answer: >-
-      Yes, it needs drying every time. Take the reed off, pull the swab through from bell to barrel,
-      and dry the sockets. Wash the mouthpiece weekly in cool, soapy water, and keep the rest out of
+      Dry it every time you play. Take the reed off, pull the swab through from bell to barrel, and
+      dry the sockets. Wash the mouthpiece weekly in cool, soapy water, and keep the rest out of
       water.
     why: >-
       Moisture rots pads and can crack wood, and hot water turns a hard-rubber mouthpiece green.
     more: >-
       Unfold the swab fully so that it cannot catch on the register tube. If it sticks, do not pull
       harder. Have the clarinet serviced about once a year.
-    lessonWords: [care, cleaning, swab]
+    lessonWords: [cleaning, swab, care]
 
   - topic: reed-choice
     answer: >-
@@ -183,7 +194,7 @@ entries:
     more: >-
       Numbers differ between brands, and reeds vary within a box. A synthetic reed is a useful
       spare, especially outdoors.
-    lessonWords: [reed]
+    lessonWords: [choosing]
 
   - topic: mouthpiece
     answer: >-
@@ -206,7 +217,7 @@ entries:
       On most clarinets E♭5 is right-hand only, so plan backwards from it and pencil in L and R. In
       chromatic runs, use the side F♯4 and the forked B3.
     exercise: { kind: scale, key: C, mode: chromatic, octaves: 1, tempo: 66, noteValue: quarter }
-    lessonWords: [alternate, fingerings, positions, forked]
+    lessonWords: [alternate, forked, positions]
 
   - topic: warm-up
     answer: >-
@@ -217,7 +228,7 @@ entries:
     more: >-
       Five to ten minutes is enough. Tune afterwards, as a cold clarinet is flat.
     exercise: { kind: longTone, note: C4, durationSec: 8, dynamic: mf }
-    lessonWords: [warm-up]
+    lessonWords: [warm-up, warm up]
 
   - topic: vibrato
     answer: >-
@@ -273,7 +284,7 @@ entries:
     more: >-
       To play from piano music, read a tone higher and add two sharps to the key, or remove two
       flats. For a part in A, read a semitone lower.
-    lessonWords: [transposing]
+    lessonWords: [transpos]
 
   - topic: effects
     answer: >-
@@ -285,4 +296,4 @@ entries:
     more: >-
       Start by bending C6 down as far as you can without moving a finger. Finish with a plain long
       tone.
-    lessonWords: [flutter, growl, glissando, bend]
+    lessonWords: [flutter, growl, glissando]

@@ -10,7 +10,7 @@ entries:
       Take the reed out of your mouth in every rest, and add a couple of minutes each week. Tired is
       normal, but pain is a sign to stop.
     exercise: longTone
-    lessonWords: [endurance]
+    lessonWords: [endurance, stamina]
 
   - topic: braces
     answer: >-

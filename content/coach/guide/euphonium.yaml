@@ -10,7 +10,7 @@ entries:
       Check in a mirror for smiling or puffing, and make sure that the mouthpiece meets you at the
       right height. Make big changes only with a teacher.
     exercise: { kind: longTone, note: F3, durationSec: 8, dynamic: mf }
-    lessonWords: [embouchure]
+    lessonWords: [your embouchure, flat chin, lips]
 
   - topic: tone
     answer: >-
@@ -23,7 +23,7 @@ entries:
       Buzz a hymn tune on the mouthpiece, then play it as a singer would. Record from across the
       room.
     exercise: { kind: longTone, note: F3, durationSec: 8, dynamic: mf }
-    lessonWords: [long tone, tone, sound, steady]
+    lessonWords: [breathy, long tone, the tone, your tone, steady note, sound]
 
   - topic: high-notes
     answer: >-
@@ -38,7 +38,18 @@ entries:
       Play a simple melody in gradually higher keys, and balance it with low notes. Range grows over
       months.
     exercise: { kind: scale, key: Eb, mode: major, octaves: 1, tempo: 72, noteValue: quarter }
-    lessonWords: [high notes, high, upper, top, harmonics, overtones]
+    lessonWords:
+      [
+        high note,
+        high register,
+        high range,
+        tongue arch,
+        upper,
+        palm key,
+        third-octave,
+        above the staff,
+        high,
+      ]
 
   - topic: low-notes
     answer: >-
@@ -50,7 +61,7 @@ entries:
       Play easy tunes an octave down. The pedal [Bb1] is open, and the notes just above it need a
       fourth valve.
     exercise: { kind: longTone, note: Bb2, durationSec: 8, dynamic: mf }
-    lessonWords: [low notes, low]
+    lessonWords: [low note, low register, down to low, pedal]
 
   - topic: tuning
     answer: >-
@@ -62,7 +73,7 @@ entries:
       Chart your own instrument with a tuner, and practise slow scales over a drone. If you have a
       tuning trigger, use it on the sharp notes around [F4].
     exercise: { kind: longTone, note: Bb3, durationSec: 8, dynamic: mf }
-    lessonWords: [tuning, in tune, intonation, drone]
+    lessonWords: [tuning with, tuning at, tuning up, tuning, drone]
 
   - topic: extra-valve
     answer: >-
@@ -74,7 +85,7 @@ entries:
       Tune its slide on [C3]. A compensating euphonium adds extra tubing to keep the lowest notes in
       tune; on others, they often need fingering a semitone lower.
     exercise: { kind: longTone, note: C3, durationSec: 8, dynamic: mf }
-    lessonWords: [fourth valve, attachment, trigger, thumb, double horn]
+    lessonWords: [fourth valve, attachment, trigger, thumb valve, double horn]
 
   - topic: clefs
     answer: >-
@@ -98,7 +109,7 @@ entries:
     more: >-
       Slur a passage first to get the fingers even, then add the tongue. End notes with the breath.
     exercise: { kind: scale, key: Bb, mode: major, octaves: 1, tempo: 80, noteValue: eighth }
-    lessonWords: [tonguing, articulation, staccato]
+    lessonWords: [tonguing your, first tonguing, staccato, articulation]
 
   - topic: posture
     answer: >-
@@ -110,7 +121,7 @@ entries:
     more: >-
       Find your posture first, without the instrument, then fit it to you. A strap helps when
       standing.
-    lessonWords: [posture, holding, balance, strap]
+    lessonWords: [posture, holding the, balancing the, strap]
 
   - topic: valves
     answer: >-
@@ -133,7 +144,7 @@ entries:
       Deposits slow the valves and corrode the tubing. Hot water can lift the lacquer.
     more: >-
       Put a towel in the bath, keep the valves in order and keep their felts dry.
-    lessonWords: [care, cleaning, swab]
+    lessonWords: [cleaning, swab, care]
 
   - topic: warm-up
     answer: >-
@@ -144,7 +155,7 @@ entries:
     more: >-
       Ten minutes with rests is enough. Warm down with soft low notes.
     exercise: { kind: longTone, note: F3, durationSec: 8, dynamic: mp }
-    lessonWords: [warm-up]
+    lessonWords: [warm-up, warm up]
 
   - topic: mouthpiece
     answer: >-
@@ -166,7 +177,7 @@ entries:
       Valve 3 alone can stand in for 1 and 2 in awkward runs. Press quickly and fully, even in slow
       music.
     exercise: { kind: scale, key: Bb, mode: major, octaves: 1, tempo: 72, noteValue: quarter }
-    lessonWords: [alternate, fingerings, positions, forked]
+    lessonWords: [alternate, forked, positions]
 
   - topic: vibrato
     answer: >-
@@ -225,4 +236,4 @@ entries:
     more: >-
       Either way, concert B♭ and concert F are open notes. Check which clef a part is in before you
       play.
-    lessonWords: [transposing]
+    lessonWords: [transpos]

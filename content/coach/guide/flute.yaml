@@ -12,7 +12,7 @@ entries:
       Use a mirror. A small triangle of mist should appear on the far side of the lip plate,
       pointing straight ahead. Rest after every few tries, and put the flute together once the
       headjoint speaks five times in a row.
-    lessonWords: [first sound, first buzz, first note, crow, headjoint]
+    lessonWords: [first sound, first buzz, first note, buzz, crow]
 
   - topic: embouchure
     answer: >-
@@ -26,13 +26,14 @@ entries:
       Play low G and slur to the G above by easing your lips forward, without blowing harder. If
       your top lip has a teardrop in the middle, it is fine to blow slightly to one side of it.
     exercise: { kind: longTone, note: B4, durationSec: 8, dynamic: mf }
-    lessonWords: [embouchure]
+    lessonWords: [your embouchure, flat chin, lips]
 
   - topic: tone
     answer: >-
-      An airy flute sound usually means the opening in your lips is too big or is missing the far
-      edge. Make it smaller, aim the air slightly down, and cover only a quarter to a third of the
-      hole. Find your best B4, then slur down a semitone at a time, carrying that sound with you.
+      An airy or unfocused flute sound usually means the opening in your lips is too big or is
+      missing the far edge. Make it smaller, aim the air slightly down, and cover only a quarter to
+      a third of the hole. Find your best B4, then slur down a semitone at a time, carrying that
+      sound with you.
     levels:
       beginner: >-
         Nearly every flautist sounds breathy in the first months, so a few minutes a day is enough.
@@ -46,7 +47,7 @@ entries:
       Keep space between your back teeth, as in a yawn. Bend a note down and up with your lips and
       stop where it rings most. A little hiss under your own ear does not carry across a room.
     exercise: { kind: longTone, note: B4, durationSec: 8, dynamic: mf }
-    lessonWords: [long tone, tone, sound, steady]
+    lessonWords: [breathy, long tone, the tone, your tone, steady note, sound]
 
   - topic: high-notes
     answer: >-
@@ -63,7 +64,18 @@ entries:
       Finger low C and blow its harmonics, C5, G5 and C6, using only lips and air. Then climb a slow
       scale, adding one new top note a week. Keep your teeth apart all the way up.
     exercise: { kind: scale, key: D, mode: major, octaves: 2, tempo: 66, noteValue: quarter }
-    lessonWords: [high notes, high, upper, top, harmonics, overtones]
+    lessonWords:
+      [
+        high note,
+        high register,
+        high range,
+        tongue arch,
+        upper,
+        palm key,
+        third-octave,
+        above the staff,
+        high,
+      ]
 
   - topic: low-notes
     answer: >-
@@ -78,7 +90,7 @@ entries:
       off. If low C speaks only when you squeeze, a pad is leaking and a repairer can fix it
       quickly.
     exercise: { kind: longTone, note: D4, durationSec: 8, dynamic: mf }
-    lessonWords: [low notes, low]
+    lessonWords: [low note, low register, down to low, pedal]
 
   - topic: tuning
     answer: >-
@@ -92,7 +104,7 @@ entries:
       Correct single notes with your lips and jaw, not by rolling the flute. To check the cork, put
       the cleaning rod into the headjoint: its line should sit in the middle of the hole.
     exercise: { kind: longTone, note: A4, durationSec: 8, dynamic: mf }
-    lessonWords: [tuning, in tune, intonation, drone]
+    lessonWords: [tuning with, tuning at, tuning up, tuning, drone]
 
   - topic: tonguing
     answer: >-
@@ -105,7 +117,7 @@ entries:
       Play short notes with no tongue at all, "ha ha ha", until each one is clear. Then add the
       lightest "t". For speed, keep the movement tiny and work in bursts of five notes.
     exercise: { kind: scale, key: F, mode: major, octaves: 1, tempo: 80, noteValue: eighth }
-    lessonWords: [tonguing, articulation, staccato]
+    lessonWords: [tonguing your, first tonguing, staccato, articulation]
 
   - topic: posture
     answer: >-
@@ -118,7 +130,7 @@ entries:
     more: >-
       Put your right thumb slightly behind the tube, not right under it. Rock slowly between C5 and
       D5 in a mirror until nothing wobbles. In band, turn your chair a little to the right.
-    lessonWords: [posture, holding, balance, strap]
+    lessonWords: [posture, holding the, balancing the, strap]
 
   - topic: assembly
     answer: >-
@@ -130,7 +142,7 @@ entries:
     more: >-
       If a joint is tight, wipe both surfaces clean and use no grease. If it is still tight, or
       loose enough to slip, a repairer can refit it in minutes.
-    lessonWords: [assembling, together]
+    lessonWords: [assembl]
 
   - topic: cleaning
     answer: >-
@@ -142,7 +154,7 @@ entries:
     more: >-
       Tarnish is harmless and does not change the sound. Rinse your mouth before playing, leave the
       small screws alone, and have the flute serviced about once a year.
-    lessonWords: [care, cleaning, swab]
+    lessonWords: [cleaning, swab, care]
 
   - topic: warm-up
     answer: >-
@@ -155,7 +167,7 @@ entries:
       Five to ten minutes is enough. If you have only a minute, close all the keys, breathe warm air
       through the flute and play three slow octaves.
     exercise: { kind: longTone, note: B4, durationSec: 8, dynamic: mf }
-    lessonWords: [warm-up]
+    lessonWords: [warm-up, warm up]
 
   - topic: vibrato
     answer: >-
@@ -185,7 +197,7 @@ entries:
       Slur slow octaves on the troublesome note, then start it cleanly five times with a soft "doo".
       Keep the tongue light, since a hard attack kicks the note over.
     exercise: { kind: longTone, note: E5, durationSec: 8, dynamic: mf }
-    lessonWords: [squeak, accuracy, covering, clean entries]
+    lessonWords: [squeak, accuracy, covering, cracks]
 
   - topic: breath-length
     answer: >-
@@ -199,7 +211,7 @@ entries:
       Time one comfortable note each day and try to add a second a week. Rest between tries, and sit
       down and stop if you feel light-headed.
     exercise: { kind: longTone, note: G4, durationSec: 12, dynamic: mp }
-    lessonWords: [breath, breathing]
+    lessonWords: [breath last, air planning, breathing, breaths]
 
   - topic: fingerings
     answer: >-
@@ -213,7 +225,7 @@ entries:
       There are three B♭s: both index fingers, the thumb key and the side lever. Come off the thumb
       B♭ for F♯6, which will not speak with it down.
     exercise: { kind: scale, key: G, mode: major, octaves: 1, tempo: 72, noteValue: quarter }
-    lessonWords: [alternate, fingerings, positions, forked]
+    lessonWords: [alternate, forked, positions]
 
   - topic: repertoire
     answer: >-
@@ -275,7 +287,7 @@ entries:
     more: >-
       To play from a B♭ instrument's part, read everything a tone lower. Piccolo sounds an octave
       above what is written, and alto flute a fourth below.
-    lessonWords: [transposing]
+    lessonWords: [transpos]
 
   - topic: mouthpiece
     answer: >-
@@ -296,4 +308,4 @@ entries:
     more: >-
       Learn it away from the flute, then on a middle note. Finish with a plain long tone to reset
       your lips.
-    lessonWords: [flutter, growl, glissando, bend]
+    lessonWords: [flutter, growl, glissando]

@@ -111,7 +111,7 @@ entries:
       Add about five minutes each week, and expect a couple of months before your stamina feels
       familiar. A community band and a lesson or two will speed things up.
     exercise: longTone
-    lessonWords: [long tone, steady]
+    lessonWords: [long tone, steady note]
 
   - topic: starting-out
     answer: >-
@@ -124,7 +124,7 @@ entries:
       Follow the beginner lessons in order, and take a few with a teacher early on if you can, so
       that good habits start first.
     exercise: longTone
-    lessonWords: [first sound, first buzz, first note]
+    lessonWords: [first sound, first buzz, first note, buzz]
 
   - topic: teacher
     answer: >-
@@ -234,7 +234,7 @@ entries:
       Use music well below your level, and play it only once or twice. Duets are ideal, because they
       will not wait for you.
     exercise: scale
-    lessonWords: [sight-reading]
+    lessonWords: [sight-read]
 
   - topic: reading-notes
     answer: >-
@@ -281,7 +281,7 @@ entries:
       A minim (half note) is two beats and a semibreve (whole note) four. Triplets are three even
       notes in a beat. For ties and syncopation, write in the counts and play it on one note first.
     exercise: scale
-    lessonWords: [rhythm, dotted, eighth, syncopation]
+    lessonWords: [rhythm, syncopat, eighth notes]
 
   - topic: time-signatures
     answer: >-
@@ -306,7 +306,7 @@ entries:
       Clap with the click until it seems to vanish. Then halve the clicks, so that you carry more of
       the beat yourself.
     exercise: scale
-    lessonWords: [metronome, pulse, beat]
+    lessonWords: [metronome, on time, pulse]
 
   - topic: counting-rests
     answer: >-
@@ -359,7 +359,7 @@ entries:
       Add keys one sharp or flat at a time, and vary the rhythm and articulation. Practise coming
       down as much as going up.
     exercise: scale
-    lessonWords: [major scale, scale]
+    lessonWords: [major scale]
 
   - topic: minor-scales
     answer: >-
@@ -372,7 +372,7 @@ entries:
       Learn the natural form first. In the harmonic form, loop the wide step between the sixth and
       seventh notes.
     exercise: minorScale
-    lessonWords: [minor scale, minor]
+    lessonWords: [minor scale]
 
   - topic: chromatic
     answer: >-
@@ -413,7 +413,7 @@ entries:
       Listen for one thing each time: the start, the middle or the end. When that is easy, grow from
       soft to loud and back without moving the pitch.
     exercise: longTone
-    lessonWords: [long tone, steady]
+    lessonWords: [long tone, steady note, long note]
 
   - topic: pitch-drift
     answer: >-
@@ -426,7 +426,7 @@ entries:
       Hold the note only as long as it stays level, then add a second at a time. The chart after a
       long tone shows where it starts to move.
     exercise: longTone
-    lessonWords: [steady, long tone, breath]
+    lessonWords: [steady note, long tone, long note]
 
   - topic: wobble
     answer: >-
@@ -440,7 +440,7 @@ entries:
       Hiss a steady "sss" without the instrument and listen for bumps. If the shake appears only
       late in a session, rest. If it is there all the time, ask a teacher to watch.
     exercise: longTone
-    lessonWords: [steady, long tone]
+    lessonWords: [steady note, long tone, long note]
 
   - topic: breathing
     answer: >-
@@ -453,7 +453,7 @@ entries:
       Breathe in for four and out for four, then in for two and out for eight, a few times only.
       Rest if you feel light-headed.
     exercise: longTone
-    lessonWords: [breath, breathing, air]
+    lessonWords: [full breath, breathing, breaths]
 
   - topic: breath-length
     answer: >-
@@ -466,7 +466,7 @@ entries:
       Hold one easy note each day and add a second a week. In a section, agree to breathe in
       different places. An extra breath is better than a starved note.
     exercise: longTone
-    lessonWords: [breath, breathing]
+    lessonWords: [breath last, air planning, breathing, breaths]
 
   - topic: circular-breathing
     answer: >-
@@ -514,7 +514,7 @@ entries:
       Add a couple of minutes each week, and split long practices in two. Tired is normal, but pain
       is a sign to stop.
     exercise: longTone
-    lessonWords: [endurance]
+    lessonWords: [endurance, stamina]
 
   - topic: braces
     answer: >-
@@ -539,7 +539,7 @@ entries:
       From softest to loudest, the marks are pp, p, mp, mf, f and ff; a crescendo grows and a
       diminuendo fades. A centred sound carries further than a forced one.
     exercise: longTone
-    lessonWords: [dynamics, loud, crescendo, soft]
+    lessonWords: [dynamics, loud and soft, crescendo]
 
   - topic: phrasing
     answer: >-
@@ -550,7 +550,7 @@ entries:
     more: >-
       Play the phrase three different ways and record them. Make every long note go somewhere, and
       change something when a phrase repeats.
-    lessonWords: [phrasing, phrase, singing line]
+    lessonWords: [phrasing, phrases, singing line]
 
   - topic: fast-passages
     answer: >-
@@ -564,7 +564,7 @@ entries:
       Keep your hands light and their movements small, and blow through the run as if it were one
       long note. Start a little slower again tomorrow.
     exercise: scale
-    lessonWords: [fast, speed, fingers]
+    lessonWords: [fast runs, fast fingers, even fingers]
 
   - topic: double-tonguing
     answer: >-
@@ -590,7 +590,7 @@ entries:
       Each effect disturbs the airstream, so it needs more support than a plain note.
     more: >-
       Learn it away from the instrument, then on a middle note. Finish with a plain long tone.
-    lessonWords: [flutter, growl, glissando, bend]
+    lessonWords: [flutter, growl, glissando]
 
   - topic: memorising
     answer: >-
@@ -627,7 +627,7 @@ entries:
       Copy short phrases from recordings by ear, and learn the notes of each chord. For swing, play
       the quavers long-short and smooth, leaning on the off-beat.
     exercise: scale
-    lessonWords: [improvising, blues, swing]
+    lessonWords: [improvis, swing, blues]
 
   - topic: ensemble
     answer: >-
@@ -641,7 +641,7 @@ entries:
       In a major chord, the third sounds best slightly low. Raise your stand so that you can see the
       conductor over it.
     exercise: longTone
-    lessonWords: [tuning chords, blend]
+    lessonWords: [blend, tuning chords]
 
   - topic: marching
     answer: >-

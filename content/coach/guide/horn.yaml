@@ -11,7 +11,7 @@ entries:
       Use a mirror, and keep the same setting as you slur from low to high. Make big changes only
       with a teacher.
     exercise: { kind: longTone, note: C4, durationSec: 8, dynamic: mf }
-    lessonWords: [embouchure]
+    lessonWords: [your embouchure, flat chin, lips]
 
   - topic: tone
     answer: >-
@@ -25,7 +25,7 @@ entries:
       Keep the bell from pointing into your body. Practise some long tones on the F side, and record
       from across the room to hear what others hear.
     exercise: { kind: longTone, note: G4, durationSec: 8, dynamic: mf }
-    lessonWords: [long tone, tone, sound, steady]
+    lessonWords: [breathy, long tone, the tone, your tone, steady note, sound]
 
   - topic: hand-position
     answer: >-
@@ -39,7 +39,7 @@ entries:
       Hold a note against a tuner and open and close slowly to learn how far it moves. Tune the horn
       with your hand in its usual place.
     exercise: { kind: longTone, note: G4, durationSec: 8, dynamic: mf }
-    lessonWords: [right hand]
+    lessonWords: [right hand, hand in]
 
   - topic: hand-stopping
     answer: >-
@@ -65,7 +65,7 @@ entries:
       Tune the two sides to match on C5. Some horns stand in B♭, with the thumb working the other
       way, and many European players use that side for most notes.
     exercise: { kind: scale, key: F, mode: major, octaves: 1, tempo: 66, noteValue: quarter }
-    lessonWords: [fourth valve, attachment, trigger, thumb, double horn]
+    lessonWords: [fourth valve, attachment, trigger, thumb valve, double horn]
 
   - topic: cracked-notes
     answer: >-
@@ -79,7 +79,7 @@ entries:
       Notice whether you miss from above or below, and adjust. Use the B♭ side higher up, and commit
       your air: caution causes more splits than boldness.
     exercise: { kind: longTone, note: E4, durationSec: 6, dynamic: mf }
-    lessonWords: [squeak, accuracy, covering, clean entries]
+    lessonWords: [squeak, accuracy, covering, cracks]
 
   - topic: high-notes
     answer: >-
@@ -94,7 +94,18 @@ entries:
       Spend only a few minutes up there, then play low. Hear each note first, because they lie close
       together.
     exercise: { kind: scale, key: F, mode: major, octaves: 1, tempo: 66, noteValue: quarter }
-    lessonWords: [high notes, high, upper, top, harmonics, overtones]
+    lessonWords:
+      [
+        high note,
+        high register,
+        high range,
+        tongue arch,
+        upper,
+        palm key,
+        third-octave,
+        above the staff,
+        high,
+      ]
 
   - topic: low-notes
     answer: >-
@@ -106,7 +117,7 @@ entries:
       Slur slowly across that shift each day until it is smooth. Try the B♭ side from F3 down to C♯3
       for clearer starts.
     exercise: { kind: longTone, note: G3, durationSec: 8, dynamic: mf }
-    lessonWords: [low notes, low]
+    lessonWords: [low note, low register, down to low, pedal]
 
   - topic: tuning
     answer: >-
@@ -120,7 +131,7 @@ entries:
       If you are always sharp with the slides far out, your hand is probably too open. Layouts vary,
       so trace which slide belongs to which side.
     exercise: { kind: longTone, note: C5, durationSec: 8, dynamic: mf }
-    lessonWords: [tuning, in tune, intonation, drone]
+    lessonWords: [tuning with, tuning at, tuning up, tuning, drone]
 
   - topic: tonguing
     answer: >-
@@ -132,7 +143,7 @@ entries:
     more: >-
       Avoid swelling after each start. Aim for notes shaped like bricks, and check on a recording.
     exercise: { kind: scale, key: C, mode: major, octaves: 1, tempo: 80, noteValue: eighth }
-    lessonWords: [tonguing, articulation, staccato]
+    lessonWords: [tonguing your, first tonguing, staccato, articulation]
 
   - topic: posture
     answer: >-
@@ -143,7 +154,7 @@ entries:
     more: >-
       Children often do best with the bell on the chair or with a support. A hand strap takes weight
       off the left little finger.
-    lessonWords: [posture, holding, balance, strap]
+    lessonWords: [posture, holding the, balancing the, strap]
 
   - topic: valves
     answer: >-
@@ -178,7 +189,7 @@ entries:
       Most dirt stays in the leadpipe, and washing it further on carries it into the rotors.
     more: >-
       Leave a full bath to a repairer, about once a year. Use no hot water or metal polish.
-    lessonWords: [care, cleaning, swab]
+    lessonWords: [cleaning, swab, care]
 
   - topic: warm-up
     answer: >-
@@ -190,7 +201,7 @@ entries:
     more: >-
       Ten minutes with rests is enough. Go low before you go high.
     exercise: { kind: longTone, note: C4, durationSec: 8, dynamic: mp }
-    lessonWords: [warm-up]
+    lessonWords: [warm-up, warm up]
 
   - topic: mouthpiece
     answer: >-
@@ -213,7 +224,7 @@ entries:
       Say the note, finger it and sing it before you play. Keep your fingertips curved on the
       levers.
     exercise: { kind: scale, key: C, mode: major, octaves: 1, tempo: 66, noteValue: quarter }
-    lessonWords: [alternate, fingerings, positions, forked]
+    lessonWords: [alternate, forked, positions]
 
   - topic: transposition
     answer: >-
@@ -225,7 +236,7 @@ entries:
     more: >-
       Those parts mostly use the notes of a C major chord, so think of the same shapes in the new
       key. Start with Mozart in E♭.
-    lessonWords: [transposing]
+    lessonWords: [transpos]
 
   - topic: clefs
     answer: >-

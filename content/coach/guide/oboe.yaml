@@ -11,7 +11,7 @@ entries:
     more: >-
       Look at the tip: it should be a slim oval with no crack. If the reed sounds alone but the oboe
       does not, check that the linking keys between the joints line up.
-    lessonWords: [first sound, first buzz, first note, crow, headjoint]
+    lessonWords: [first sound, first buzz, first note, buzz, crow]
 
   - topic: embouchure
     answer: >-
@@ -25,7 +25,7 @@ entries:
       Play the reed alone and hold one steady pitch, then bend it down and up by rolling out and in.
       Check in a mirror that you can still see some cane.
     exercise: { kind: longTone, note: B4, durationSec: 8, dynamic: mf }
-    lessonWords: [embouchure]
+    lessonWords: [your embouchure, flat chin, lips]
 
   - topic: tone
     answer: >-
@@ -42,7 +42,7 @@ entries:
       Hold A4 and slide the reed out a hair at a time until the sound turns round. Compare two or
       three reeds, because a worn one makes anybody sound poor.
     exercise: { kind: longTone, note: A4, durationSec: 8, dynamic: mf }
-    lessonWords: [long tone, tone, sound, steady]
+    lessonWords: [breathy, long tone, the tone, your tone, steady note, sound]
 
   - topic: high-notes
     answer: >-
@@ -55,7 +55,18 @@ entries:
       Slur up octaves slowly and keep the top note as round as the lower one. The fingerings change
       from C♯6 and differ between thumbplate and conservatoire oboes, so use a chart for yours.
     exercise: { kind: scale, key: C, mode: major, octaves: 2, tempo: 66, noteValue: quarter }
-    lessonWords: [high notes, high, upper, top, harmonics, overtones]
+    lessonWords:
+      [
+        high note,
+        high register,
+        high range,
+        tongue arch,
+        upper,
+        palm key,
+        third-octave,
+        above the staff,
+        high,
+      ]
 
   - topic: low-notes
     answer: >-
@@ -68,7 +79,7 @@ entries:
       Start low D five times with a gentle "doo". If it speaks only when you squeeze the keys, the
       oboe needs adjusting, which is a quick job for a repairer.
     exercise: { kind: longTone, note: D4, durationSec: 8, dynamic: mf }
-    lessonWords: [low notes, low]
+    lessonWords: [low note, low register, down to low, pedal]
 
   - topic: tuning
     answer: >-
@@ -82,7 +93,7 @@ entries:
       If every note leans the same way, change reeds: old, closed ones play sharp, and very open
       ones flat. Practise giving a steady A with your eyes shut, then check it.
     exercise: { kind: longTone, note: A4, durationSec: 8, dynamic: mf }
-    lessonWords: [tuning, in tune, intonation, drone]
+    lessonWords: [tuning with, tuning at, tuning up, tuning, drone]
 
   - topic: tonguing
     answer: >-
@@ -94,7 +105,7 @@ entries:
       Play four joined notes to a breath, then shorten them gradually. For speed, use bursts of five
       notes and keep the tongue close. A reed with a thick tip will always feel slow.
     exercise: { kind: scale, key: F, mode: major, octaves: 1, tempo: 80, noteValue: eighth }
-    lessonWords: [tonguing, articulation, staccato]
+    lessonWords: [tonguing your, first tonguing, staccato, articulation]
 
   - topic: posture
     answer: >-
@@ -105,7 +116,7 @@ entries:
     more: >-
       Raise the music stand to eye level. If the oboe feels heavy, use a thumb cushion or a sling
       and take more breaks.
-    lessonWords: [posture, holding, balance, strap]
+    lessonWords: [posture, holding the, balancing the, strap]
 
   - topic: reed-choice
     answer: >-
@@ -124,7 +135,7 @@ entries:
     more: >-
       Keep three working reeds. A synthetic one makes a dependable spare, though it costs more and
       feels different.
-    lessonWords: [reed]
+    lessonWords: [choosing]
 
   - topic: reed-care
     answer: >-
@@ -136,7 +147,7 @@ entries:
     more: >-
       Replace a reed that is cracked, has black spots, or has gone closed, dull and sharp. Brush
       your teeth before playing, and never share reeds.
-    lessonWords: [reed care, reed]
+    lessonWords: [reed care, breaking in, soaking]
 
   - topic: reed-adjusting
     answer: >-
@@ -149,7 +160,7 @@ entries:
       Scraping the tip makes a reed easier and clipping it makes it firmer and sharper, but learn
       both from a teacher, on old reeds, as the knife is very sharp. Making your own can wait a few
       years.
-    lessonWords: [adjusting, reed]
+    lessonWords: [adjusting, balancing a reed, scrap, wires]
 
   - topic: water
     answer: >-
@@ -174,7 +185,7 @@ entries:
       Slur slowly from B4 to D5 and back, then from D5 to E5, watching in a mirror that the wrist
       stays still.
     exercise: { kind: scale, key: D, mode: major, octaves: 1, tempo: 66, noteValue: quarter }
-    lessonWords: [half-hole]
+    lessonWords: [half-hol]
 
   - topic: fingerings
     answer: >-
@@ -188,7 +199,7 @@ entries:
       Pencil an "f" over each forked F. Use left-hand E♭ next to D♭. For B♭4 and C5, check whether
       your oboe is thumbplate or conservatoire, as they differ.
     exercise: { kind: scale, key: F, mode: major, octaves: 1, tempo: 66, noteValue: quarter }
-    lessonWords: [alternate, fingerings, positions, forked]
+    lessonWords: [alternate, forked, positions]
 
   - topic: breath-length
     answer: >-
@@ -201,7 +212,7 @@ entries:
       Play four notes and breathe out, play four more and breathe in, until it feels normal. An
       easier reed helps too. Stop and sit if you feel light-headed.
     exercise: { kind: longTone, note: G4, durationSec: 12, dynamic: mp }
-    lessonWords: [breath, breathing]
+    lessonWords: [breath last, air planning, breathing, breaths]
 
   - topic: cleaning
     answer: >-
@@ -212,7 +223,7 @@ entries:
     more: >-
       The top of the bore is very narrow. If a swab sticks, stop pulling and take it to a repairer.
       Leave the adjusting screws alone and have it serviced yearly.
-    lessonWords: [care, cleaning, swab]
+    lessonWords: [cleaning, swab, care]
 
   - topic: warm-up
     answer: >-
@@ -223,7 +234,7 @@ entries:
     more: >-
       Keep it to five or ten minutes, with rests, so that your lips are fresh for the music.
     exercise: { kind: longTone, note: A4, durationSec: 8, dynamic: mf }
-    lessonWords: [warm-up]
+    lessonWords: [warm-up, warm up]
 
   - topic: vibrato
     answer: >-
@@ -249,7 +260,7 @@ entries:
     more: >-
       Play the two notes either side of the crack very slowly. If a second reed cures it, the first
       is split or leaking at the sides.
-    lessonWords: [squeak, accuracy, covering, clean entries]
+    lessonWords: [squeak, accuracy, covering, cracks]
 
   - topic: repertoire
     answer: >-
@@ -297,4 +308,4 @@ entries:
     more: >-
       The cor anglais is in F and sounds a fifth lower than written. To play from a B♭ instrument's
       part, read a tone lower.
-    lessonWords: [transposing]
+    lessonWords: [transpos]

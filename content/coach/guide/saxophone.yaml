@@ -10,7 +10,7 @@ entries:
     more: >-
       If you hear only air, try a softer reed. If the neck sounds but the saxophone does not, check
       that the octave pad on the neck is closed and that your palms are clear of the side keys.
-    lessonWords: [first sound, first buzz, first note, crow, headjoint]
+    lessonWords: [first sound, first buzz, first note, buzz, crow]
 
   - topic: embouchure
     answer: >-
@@ -23,7 +23,7 @@ entries:
       Play low G and tap the octave key without changing your mouth. If the top note will not come
       you are too loose, and if it will not drop back you are too tight.
     exercise: { kind: longTone, note: B4, durationSec: 8, dynamic: mf }
-    lessonWords: [embouchure]
+    lessonWords: [your embouchure, flat chin, lips]
 
   - topic: tone
     answer: >-
@@ -39,7 +39,7 @@ entries:
       Play into a corner of the room to hear yourself, and copy a player you love straight after
       listening.
     exercise: { kind: longTone, note: G4, durationSec: 8, dynamic: mf }
-    lessonWords: [long tone, tone, sound, steady]
+    lessonWords: [breathy, long tone, the tone, your tone, steady note, sound]
 
   - topic: high-notes
     answer: >-
@@ -56,7 +56,18 @@ entries:
       Hear the note before you play it. When the overtones are secure, start from front F and try G6
       with a chart for your size of saxophone. A very soft reed will not hold up there.
     exercise: { kind: longTone, note: C6, durationSec: 6, dynamic: mf }
-    lessonWords: [high notes, high, upper, top, harmonics, overtones]
+    lessonWords:
+      [
+        high note,
+        high register,
+        high range,
+        tongue arch,
+        upper,
+        palm key,
+        third-octave,
+        above the staff,
+        high,
+      ]
 
   - topic: low-notes
     answer: >-
@@ -69,7 +80,7 @@ entries:
       While playing low D, press the G♯ key: if the sound changes, the saxophone needs adjusting. A
       warble can also mean that the mouthpiece is too far out.
     exercise: { kind: longTone, note: C4, durationSec: 8, dynamic: mf }
-    lessonWords: [low notes, low]
+    lessonWords: [low note, low register, down to low, pedal]
 
   - topic: cracked-notes
     answer: >-
@@ -80,7 +91,7 @@ entries:
     more: >-
       If G5 or D5 splits, relax your tongue and check that the neck's octave pad is shut on those
       notes. If it happens with every reed, have the saxophone checked for leaks.
-    lessonWords: [squeak, accuracy, covering, clean entries]
+    lessonWords: [squeak, accuracy, covering, cracks]
 
   - topic: tuning
     answer: >-
@@ -93,7 +104,7 @@ entries:
       Add the low B key to lower D5, and side C to lift C♯5. Many players pull out too far and bite
       up to pitch; try pushing in and relaxing.
     exercise: { kind: longTone, note: F#5, durationSec: 8, dynamic: mf }
-    lessonWords: [tuning, in tune, intonation, drone]
+    lessonWords: [tuning with, tuning at, tuning up, tuning, drone]
 
   - topic: tonguing
     answer: >-
@@ -105,7 +116,7 @@ entries:
       Keep your jaw still, and check it in a mirror. In swing, tongue the off-beat quavers and slur
       onto the beat.
     exercise: { kind: scale, key: G, mode: major, octaves: 1, tempo: 80, noteValue: eighth }
-    lessonWords: [tonguing, articulation, staccato]
+    lessonWords: [tonguing your, first tonguing, staccato, articulation]
 
   - topic: posture
     answer: >-
@@ -117,7 +128,7 @@ entries:
     more: >-
       Turn the mouthpiece so that your head stays upright. A harness spreads the weight of a larger
       saxophone.
-    lessonWords: [posture, holding, balance, strap]
+    lessonWords: [posture, holding the, balancing the, strap]
 
   - topic: assembly
     answer: >-
@@ -129,7 +140,7 @@ entries:
     more: >-
       If the neck is tight, loosen the screw and wipe the metal clean; grease is for the cork only.
       Put the end plug back before closing the case.
-    lessonWords: [assembling, together]
+    lessonWords: [assembl]
 
   - topic: sticky-keys
     answer: >-
@@ -151,7 +162,7 @@ entries:
     more: >-
       Wipe the lacquer with a dry cloth and use no metal polish. On a baritone, empty the water key
       too. Have it serviced about once a year.
-    lessonWords: [care, cleaning, swab]
+    lessonWords: [cleaning, swab, care]
 
   - topic: reed-choice
     answer: >-
@@ -169,7 +180,7 @@ entries:
     more: >-
       Jazz cuts are brighter and often run softer than their number. A synthetic reed is handy
       outdoors or when doubling.
-    lessonWords: [reed]
+    lessonWords: [choosing]
 
   - topic: mouthpiece
     answer: >-
@@ -196,7 +207,7 @@ entries:
     more: >-
       Choose once and pencil it in. Front F makes leaps from C6 much easier than the palm keys do.
     exercise: { kind: scale, key: F, mode: major, octaves: 1, tempo: 72, noteValue: quarter }
-    lessonWords: [alternate, fingerings, positions, forked]
+    lessonWords: [alternate, forked, positions]
 
   - topic: register-break
     answer: >-
@@ -207,7 +218,7 @@ entries:
     more: >-
       Slur the pair slowly in long-short rhythms. You can leave the right hand down on C♯5.
     exercise: { kind: scale, key: G, mode: major, octaves: 1, tempo: 60, noteValue: quarter }
-    lessonWords: [break, octave key]
+    lessonWords: [the break]
 
   - topic: warm-up
     answer: >-
@@ -218,7 +229,7 @@ entries:
     more: >-
       Five to ten minutes is enough. Add a minute of overtones on low B♭ when you are ready.
     exercise: { kind: longTone, note: G4, durationSec: 8, dynamic: mf }
-    lessonWords: [warm-up]
+    lessonWords: [warm-up, warm up]
 
   - topic: vibrato
     answer: >-
@@ -244,7 +255,7 @@ entries:
       The hum clashes with the note, and that clash is the rasp.
     more: >-
       Keep your throat easy and do only a minute or two at a time. Finish with a plain long tone.
-    lessonWords: [flutter, growl, glissando, bend]
+    lessonWords: [flutter, growl, glissando]
 
   - topic: repertoire
     answer: >-
@@ -291,4 +302,4 @@ entries:
       Transposing lets every size of saxophone share one set of fingerings.
     more: >-
       Reading from piano music, add three sharps to the key on an E♭ saxophone and two on a B♭ one.
-    lessonWords: [transposing]
+    lessonWords: [transpos]

@@ -10,7 +10,7 @@ entries:
     more: >-
       Break a new reed in with five minutes a day for a few days. A wavy tip usually flattens once
       it is wet. Never share reeds.
-    lessonWords: [reed care, reed]
+    lessonWords: [reed care, breaking in, soaking]
 
   - topic: reed-adjusting
     answer: >-
@@ -21,7 +21,7 @@ entries:
     more: >-
       Rub the back of a warped reed on plain paper on a flat table. Leave the tip and the centre
       alone, and learn sanding or clipping from a teacher, on old reeds.
-    lessonWords: [adjusting, reed]
+    lessonWords: [adjusting, balancing a reed, scrap, wires]
 
   - topic: braces
     answer: >-
@@ -44,4 +44,4 @@ entries:
     more: >-
       Add a couple of minutes each week. Tired is normal, but pain is a sign to stop.
     exercise: longTone
-    lessonWords: [endurance]
+    lessonWords: [endurance, stamina]

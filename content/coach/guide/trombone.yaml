@@ -10,7 +10,7 @@ entries:
       Breathe through the corners without moving the mouthpiece, and check in a mirror for smiling.
       Make big changes only with a teacher.
     exercise: { kind: longTone, note: F3, durationSec: 8, dynamic: mf }
-    lessonWords: [embouchure]
+    lessonWords: [your embouchure, flat chin, lips]
 
   - topic: tone
     answer: >-
@@ -23,7 +23,7 @@ entries:
       Move the slide slightly on a held note until it rings. If loud notes blare, firm your corners
       and back off a little.
     exercise: { kind: longTone, note: F3, durationSec: 8, dynamic: mf }
-    lessonWords: [long tone, tone, sound, steady]
+    lessonWords: [breathy, long tone, the tone, your tone, steady note, sound]
 
   - topic: high-notes
     answer: >-
@@ -39,7 +39,18 @@ entries:
       G4 needs a short second position, and A♭4 is best in third. Play easy tunes in gradually
       higher keys, and follow with low notes.
     exercise: { kind: scale, key: Eb, mode: major, octaves: 1, tempo: 72, noteValue: quarter }
-    lessonWords: [high notes, high, upper, top, harmonics, overtones]
+    lessonWords:
+      [
+        high note,
+        high register,
+        high range,
+        tongue arch,
+        upper,
+        palm key,
+        third-octave,
+        above the staff,
+        high,
+      ]
 
   - topic: low-notes
     answer: >-
@@ -51,7 +62,7 @@ entries:
       The notes between E2 and the pedals need an F attachment. Breathe more often, and check that
       you reach the outer positions fully.
     exercise: { kind: longTone, note: Bb2, durationSec: 8, dynamic: mf }
-    lessonWords: [low notes, low]
+    lessonWords: [low note, low register, down to low, pedal]
 
   - topic: tuning
     answer: >-
@@ -64,7 +75,7 @@ entries:
       Play slow scales against a drone. The usual faults are a second position that is too long, and
       fifth to seventh that are too short.
     exercise: { kind: longTone, note: Bb3, durationSec: 8, dynamic: mf }
-    lessonWords: [tuning, in tune, intonation, drone]
+    lessonWords: [tuning with, tuning at, tuning up, tuning, drone]
 
   - topic: tonguing
     answer: >-
@@ -77,7 +88,7 @@ entries:
       Play the passage with no tongue at all to check the slide's timing, then put it back. Keep
       your jaw still.
     exercise: { kind: scale, key: Bb, mode: major, octaves: 1, tempo: 80, noteValue: eighth }
-    lessonWords: [tonguing, articulation, staccato]
+    lessonWords: [tonguing your, first tonguing, staccato, articulation]
 
   - topic: slurs
     answer: >-
@@ -90,7 +101,7 @@ entries:
       Play the phrase with all its smears first, to get the air right. For lip slurs, go between
       B♭2, F3 and B♭3 in each position, using "oh" and "ee".
     exercise: { kind: scale, key: Bb, mode: major, octaves: 1, tempo: 60, noteValue: quarter }
-    lessonWords: [slur, legato, flexibility]
+    lessonWords: [lip slur, legato, slur]
 
   - topic: hand-slide
     answer: >-
@@ -114,7 +125,7 @@ entries:
       If your arm is too short, an extension handle helps, or an F attachment puts C3 in first.
       Learn F3 in sixth and B♭3 in fifth as alternatives, and do not feel for the bell.
     exercise: { kind: scale, key: Bb, mode: major, octaves: 1, tempo: 66, noteValue: quarter }
-    lessonWords: [alternate, fingerings, positions, forked]
+    lessonWords: [alternate, forked, positions]
 
   - topic: extra-valve
     answer: >-
@@ -127,7 +138,7 @@ entries:
     more: >-
       Tune its slide so that C3 matches sixth position, and oil the rotor weekly.
     exercise: { kind: longTone, note: C3, durationSec: 8, dynamic: mf }
-    lessonWords: [fourth valve, attachment, trigger, thumb, double horn]
+    lessonWords: [fourth valve, attachment, trigger, thumb valve, double horn]
 
   - topic: valves
     answer: >-
@@ -149,7 +160,7 @@ entries:
       Any weight on the right hand drags the slide and jolts your lips.
     more: >-
       Set the slide at about a right angle to the bell. A hand support helps if it feels heavy.
-    lessonWords: [posture, holding, balance, strap]
+    lessonWords: [posture, holding the, balancing the, strap]
 
   - topic: clefs
     answer: >-
@@ -172,7 +183,7 @@ entries:
     more: >-
       Lay a towel in the bath and hold the slide by its braces, as the tubes bend easily. Leave a
       trigger section to a repairer.
-    lessonWords: [care, cleaning, swab]
+    lessonWords: [cleaning, swab, care]
 
   - topic: water
     answer: >-
@@ -193,7 +204,7 @@ entries:
     more: >-
       Ten minutes with rests is enough. Warm down with soft low notes after loud playing.
     exercise: { kind: longTone, note: F3, durationSec: 8, dynamic: mp }
-    lessonWords: [warm-up]
+    lessonWords: [warm-up, warm up]
 
   - topic: mouthpiece
     answer: >-
@@ -226,7 +237,7 @@ entries:
       If the two notes are on different harmonics, the slide cannot join them without a break.
     more: >-
       Look for alternative positions that put both ends on one harmonic, and blow more as you move.
-    lessonWords: [flutter, growl, glissando, bend]
+    lessonWords: [flutter, growl, glissando]
 
   - topic: repertoire
     answer: >-
@@ -270,4 +281,4 @@ entries:
     more: >-
       British brass band parts are in treble clef and sound a ninth lower than written, so their C
       is your B♭.
-    lessonWords: [transposing]
+    lessonWords: [transpos]

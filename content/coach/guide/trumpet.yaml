@@ -12,7 +12,7 @@ entries:
       Check in a mirror that your chin stays flat and that you do not reset after each breath.
       Slightly off-centre is fine. Make big changes only with a teacher.
     exercise: { kind: longTone, note: G4, durationSec: 8, dynamic: mf }
-    lessonWords: [embouchure]
+    lessonWords: [your embouchure, flat chin, lips]
 
   - topic: tone
     answer: >-
@@ -25,7 +25,7 @@ entries:
       Start some soft notes with breath alone, without the tongue. Rest as long as you play, and
       listen to a great player just before you practise.
     exercise: { kind: longTone, note: G4, durationSec: 8, dynamic: mf }
-    lessonWords: [long tone, tone, sound, steady]
+    lessonWords: [breathy, long tone, the tone, your tone, steady note, sound]
 
   - topic: high-notes
     answer: >-
@@ -44,7 +44,18 @@ entries:
       Keep your little finger out of the hook, practise high notes softly, and play tunes you know
       in gradually higher keys. Range grows over months.
     exercise: { kind: scale, key: D, mode: major, octaves: 1, tempo: 72, noteValue: quarter }
-    lessonWords: [high notes, high, upper, top, harmonics, overtones]
+    lessonWords:
+      [
+        high note,
+        high register,
+        high range,
+        tongue arch,
+        upper,
+        palm key,
+        third-octave,
+        above the staff,
+        high,
+      ]
 
   - topic: low-notes
     answer: >-
@@ -57,7 +68,7 @@ entries:
       Slur back up to G4 without resetting your lips. Push the third valve slide out for D4 and C♯4,
       which are sharp.
     exercise: { kind: longTone, note: A3, durationSec: 8, dynamic: mf }
-    lessonWords: [low notes, low]
+    lessonWords: [low note, low register, down to low, pedal]
 
   - topic: tuning
     answer: >-
@@ -70,7 +81,7 @@ entries:
       Tune with your normal sound before you look at the tuner. If the slide is out a very long way,
       you are probably pinching.
     exercise: { kind: longTone, note: C5, durationSec: 8, dynamic: mf }
-    lessonWords: [tuning, in tune, intonation, drone]
+    lessonWords: [tuning with, tuning at, tuning up, tuning, drone]
 
   - topic: tonguing
     answer: >-
@@ -83,7 +94,7 @@ entries:
       Blow the rhythm on your hand and feel for one steady stream, then play it. Keep your jaw
       still.
     exercise: { kind: scale, key: C, mode: major, octaves: 1, tempo: 80, noteValue: eighth }
-    lessonWords: [tonguing, articulation, staccato]
+    lessonWords: [tonguing your, first tonguing, staccato, articulation]
 
   - topic: posture
     answer: >-
@@ -95,7 +106,7 @@ entries:
     more: >-
       Bring the trumpet to your face, not your face to it. A slight downward angle is natural for
       most people.
-    lessonWords: [posture, holding, balance, strap]
+    lessonWords: [posture, holding the, balancing the, strap]
 
   - topic: valves
     answer: >-
@@ -120,7 +131,7 @@ entries:
     more: >-
       Work over a towel, keep the valves in order and their felts dry, and use no metal polish on
       lacquer.
-    lessonWords: [care, cleaning, swab]
+    lessonWords: [cleaning, swab, care]
 
   - topic: water
     answer: >-
@@ -143,7 +154,7 @@ entries:
       Ten minutes with rests is plenty, and high notes come last. After hard playing, warm down with
       two minutes of quiet low notes.
     exercise: { kind: longTone, note: G4, durationSec: 8, dynamic: mp }
-    lessonWords: [warm-up]
+    lessonWords: [warm-up, warm up]
 
   - topic: mouthpiece
     answer: >-
@@ -178,7 +189,7 @@ entries:
       Going down chromatically from an open note, the order is always 2, 1, 1 and 2, 2 and 3, 1 and
       3, then all three. Press firmly with the fingertips.
     exercise: { kind: scale, key: C, mode: major, octaves: 1, tempo: 72, noteValue: quarter }
-    lessonWords: [alternate, fingerings, positions, forked]
+    lessonWords: [alternate, forked, positions]
 
   - topic: vibrato
     answer: >-
@@ -238,4 +249,4 @@ entries:
     more: >-
       For piano music or a part in C, read a tone higher and add two sharps. For trumpet in A, read
       a semitone lower; in E♭, a fourth higher.
-    lessonWords: [transposing]
+    lessonWords: [transpos]

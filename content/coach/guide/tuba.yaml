@@ -10,7 +10,7 @@ entries:
       Flap your lips like a horse, then bring the mouthpiece to them. Check in a mirror that your
       cheeks stay in.
     exercise: { kind: longTone, note: Bb1, durationSec: 6, dynamic: mf }
-    lessonWords: [embouchure]
+    lessonWords: [your embouchure, flat chin, lips]
 
   - topic: tone
     answer: >-
@@ -24,7 +24,7 @@ entries:
       Buzz a simple tune on the mouthpiece, then play it. Practise melodies as well as bass lines,
       in the biggest room you can find.
     exercise: { kind: longTone, note: F2, durationSec: 8, dynamic: mf }
-    lessonWords: [long tone, tone, sound, steady]
+    lessonWords: [breathy, long tone, the tone, your tone, steady note, sound]
 
   - topic: high-notes
     answer: >-
@@ -38,7 +38,18 @@ entries:
     more: >-
       Play a tune you know in gradually higher keys, then an octave down to relax.
     exercise: { kind: scale, key: Eb, mode: major, octaves: 1, tempo: 66, noteValue: quarter }
-    lessonWords: [high notes, high, upper, top, harmonics, overtones]
+    lessonWords:
+      [
+        high note,
+        high register,
+        high range,
+        tongue arch,
+        upper,
+        palm key,
+        third-octave,
+        above the staff,
+        high,
+      ]
 
   - topic: low-notes
     answer: >-
@@ -52,7 +63,7 @@ entries:
       Play each note an octave higher first, to hear it. Use the fourth valve from F1 downwards, and
       let pedal notes come softly before you make them loud.
     exercise: { kind: longTone, note: G1, durationSec: 6, dynamic: mf }
-    lessonWords: [low notes, low]
+    lessonWords: [low note, low register, down to low, pedal]
 
   - topic: tuning
     answer: >-
@@ -65,7 +76,7 @@ entries:
       If you are flat with the slide right in, use faster air and firmer corners. Pull a valve slide
       for any combination that stays sharp.
     exercise: { kind: longTone, note: Bb2, durationSec: 8, dynamic: mf }
-    lessonWords: [tuning, in tune, intonation, drone]
+    lessonWords: [tuning with, tuning at, tuning up, tuning, drone]
 
   - topic: extra-valve
     answer: >-
@@ -77,7 +88,7 @@ entries:
       Tune its slide on C2. Below E1, fingerings vary between tubas, so find yours with a tuner and
       write them down.
     exercise: { kind: longTone, note: C2, durationSec: 8, dynamic: mf }
-    lessonWords: [fourth valve, attachment, trigger, thumb, double horn]
+    lessonWords: [fourth valve, attachment, trigger, thumb valve, double horn]
 
   - topic: breath-length
     answer: >-
@@ -90,7 +101,7 @@ entries:
       Take the time from the end of a note so that the next one is not late, and stagger breaths
       with your section. Stop and rest if you feel light-headed.
     exercise: { kind: longTone, note: F2, durationSec: 8, dynamic: mp }
-    lessonWords: [breath, breathing]
+    lessonWords: [breath last, air planning, breathing, breaths]
 
   - topic: tonguing
     answer: >-
@@ -102,7 +113,7 @@ entries:
       Breathe in time and think of a plucked double bass. Keep your jaw still, and end notes with
       the breath.
     exercise: { kind: scale, key: Bb, mode: major, octaves: 1, tempo: 72, noteValue: eighth }
-    lessonWords: [tonguing, articulation, staccato]
+    lessonWords: [tonguing your, first tonguing, staccato, articulation]
 
   - topic: posture
     answer: >-
@@ -114,7 +125,7 @@ entries:
     more: >-
       Your left arm steadies it and your right hand stays free. Lift with your knees, and ask about
       a three-quarter size if it is too big.
-    lessonWords: [posture, holding, balance, strap]
+    lessonWords: [posture, holding the, balancing the, strap]
 
   - topic: valves
     answer: >-
@@ -137,7 +148,7 @@ entries:
     more: >-
       A whole wet tuba is heavy and slippery, so get help or leave it to a yearly service. Use no
       hot water.
-    lessonWords: [care, cleaning, swab]
+    lessonWords: [cleaning, swab, care]
 
   - topic: warm-up
     answer: >-
@@ -148,7 +159,7 @@ entries:
     more: >-
       Ten minutes is enough. Tune at the end, not the beginning.
     exercise: { kind: longTone, note: F2, durationSec: 8, dynamic: mp }
-    lessonWords: [warm-up]
+    lessonWords: [warm-up, warm up]
 
   - topic: mouthpiece
     answer: >-
@@ -169,7 +180,7 @@ entries:
       Valve 2 lowers a note by a semitone, valve 1 by a tone and valve 3 by a tone and a half. Press
       quickly and fully.
     exercise: { kind: scale, key: Bb, mode: major, octaves: 1, tempo: 66, noteValue: quarter }
-    lessonWords: [alternate, fingerings, positions, forked]
+    lessonWords: [alternate, forked, positions]
 
   - topic: marching
     answer: >-
@@ -225,4 +236,4 @@ entries:
     more: >-
       British brass band parts are in treble clef and transposed, so that an open note is written as
       C on both E♭ and B♭ basses.
-    lessonWords: [transposing]
+    lessonWords: [transpos]

@@ -30,7 +30,7 @@ entries:
       Keep your fingers close and press lightly. For a wide leap, grow through the lower note so
       that the air is ready for the upper one.
     exercise: scale
-    lessonWords: [slur, legato, flexibility]
+    lessonWords: [lip slur, legato, slur]
 
   - topic: trills
     answer: >-
@@ -42,7 +42,7 @@ entries:
     more: >-
       Practise two, three, four and six notes to a beat. Baroque trills usually start on the upper
       note. Play grace notes lightly, without delaying the beat.
-    lessonWords: [trill, ornaments]
+    lessonWords: [trill, ornament]
 
   - topic: repair
     answer: >-

@@ -5,7 +5,11 @@ topics:
     keywords: >-
       what next, work on, focus on, practise today, practise next, weakest, weakness, weak spot,
       weak point, biggest problem, suggest exercise, recommend exercise, next goal, practise
-      suggest, need work, exercise today
+      suggest, need work, exercise today, need attention, holding me back, what fix, pick exercise,
+      what improve, should do score, exercise do next, where improve, help me improve, worst thing,
+      give exercise, what to practise, what should i practise, what do i practise, what shall i
+      practise, what can i practise, how can i improve, how do i improve my playing, what now,
+      playing worst, playing weak, worst part my, worst at
     hints: >-
       practise, suggest, recommend, exercise, advice, tip, improve
     asks:
@@ -20,6 +24,16 @@ topics:
       - Which exercise should I do now?
       - How can I get better?
       - Any tips for me?
+      - What needs the most attention?
+      - Based on my scores, what should I do?
+      - Where should I put my effort this week?
+      - What is holding me back?
+      - What is the one thing I should fix?
+      - Pick an exercise for me
+      - What now?
+      - What would you do in my next session?
+      - I am stuck for ideas today
+      - Look at my results and tell me what to fix
 
   - id: plan
     title: a practice plan
@@ -29,7 +43,10 @@ topics:
       duration spare, duration free, duration left, do duration practise, plan practise, plan
       session, routine practise, daily routine, schedule practise, structure session, structure
       practise, quick session, short practise, short session, quick practise, workout, plan today,
-      make plan, give plan, split time, divide time, plan week
+      make plan, give plan, split time, divide time, plan week, duration practise plan, duration
+      before bus, duration only practise, duration today do, what about duration, order practise,
+      schedule, practise routine, minute plan, short on time, not much time, little time, dont have
+      much time, not have much time, dont have long, pressed for time, in a hurry
     hints: >-
       plan, routine, schedule, duration
     asks:
@@ -40,13 +57,26 @@ topics:
       - I only have a little time before dinner
       - Give me a quick workout
       - How do I structure a short practice?
+      - I can only spare ten minutes
+      - Half an hour free, what shall I do?
+      - Build me a 20 minute session
+      - What can I get done in five minutes?
+      - Map out today's session
+      - I need a schedule for my practice
+      - What about 30 minutes?
+      - What order should I practise things in?
 
   - id: progress
     title: your progress
     isComputed: true
     keywords: >-
       my progress, am improve, have improve, trend, how doing, on track, score improve, score going,
-      score dropping, compare last week, making progress, getting worse score
+      score dropping, compare last week, making progress, getting worse score, coming along, getting
+      on, score change, summary, summarise, am any good, pitch improve my, rhythm improve my, am
+      doing well, am doing ok, how week gone, have progress, better than before, improve since,
+      improve lately, my stats, how my practise, see improve, is better than last, better than last
+      week, improve this week, improve this month, improve recently, has improve my, did improve,
+      score gone up, score gone down, score up my, score down my, making a difference, paying off
     hints: >-
       progress, improve
     asks:
@@ -59,6 +89,14 @@ topics:
       - Am I on track?
       - Have I got worse lately?
       - Is all this practice paying off?
+      - Have my scores changed?
+      - Do you see any improvement?
+      - How is my playing coming along?
+      - Am I better than when I started?
+      - How has my week gone?
+      - Give me a summary of how I am getting on
+      - Is my rhythm improving?
+      - Am I any good?
 
   - id: practice-time
     title: your practice time
@@ -67,7 +105,10 @@ topics:
       streak, logged, my log, much did practise, much have practise, many did practise, many have
       practise, did practise enough, last practise when, meet target, hit target, reach target,
       total minute, minute week, hour week did, daily target did, been practise enough, minute far,
-      practise yesterday
+      practise yesterday, done enough, have done week, did today much, in a row, have spend time,
+      reach goal today, hit goal, long did practise, long have practise, time have practise, total
+      practise, practise log, practise history, did practise today, minute left today, minute have
+      done, did practise week, did play week
     hints: >-
       target, log, minute
     asks:
@@ -80,6 +121,14 @@ topics:
       - How many days have I practised?
       - What does my log say?
       - How much time have I put in lately?
+      - Have I done enough this week?
+      - How much did I do today?
+      - Did I reach my goal today?
+      - How many hours have I clocked up?
+      - How many days in a row have I played?
+      - Have I been slacking?
+      - How many minutes are left today?
+      - What have I been spending my time on?
 
   - id: last-score
     title: your latest score
@@ -88,7 +137,12 @@ topics:
       last score, latest score, my score, last recording, last attempt, last result, my result, last
       scale, last longtone, score low, score bad, score raise, score higher, best score, did score,
       my pitch score, my rhythm score, my tone score, my sustain score, lose point, recent score,
-      latest recording
+      latest recording, only get mark, gave me, only give me, marked down, mark me down, feedback,
+      just recorded, my take, how did do, how was my, score why, score improve how, my overall,
+      analyse recording, my recording, get 100, raise score, how was my longtone, how was my scale,
+      i only get, i only got, my score lower, my score low why, how were my longtone, how were my
+      scale, how is my longtone, how are my longtone, how is my pitch, how is my rhythm, how is my
+      tone, how is my intonation, how is my tuning
     hints: >-
       score, result
     asks:
@@ -102,6 +156,14 @@ topics:
       - How was my long tone?
       - Why is my tone score bad?
       - How can I get a higher score?
+      - Why did I only get 64?
+      - I got 72, is that good?
+      - What dragged my mark down?
+      - Break down my most recent take
+      - Why did it mark me down for pitch?
+      - How do I get to 100?
+      - What happened in that scale I just recorded?
+      - Give me feedback on my recording
 
   - id: note-tuning
     title: the tuning of a note
@@ -110,7 +172,8 @@ topics:
     keywords: >-
       notename sharp, notename flat, notename outoftune, notename intune, notename intonation,
       notename tuning, notename cent, which note sharp, which note flat, which note outoftune, worst
-      note, tendency
+      note, tendency, notename sag, notename under pitch, notename too high, notename too low,
+      notename pitch, furthest off
     asks:
       - Why is my low D sharp?
       - My high G is always flat
@@ -119,6 +182,12 @@ topics:
       - What is my worst note?
       - Which notes tend to be sharp on my instrument?
       - What are the pitch tendencies?
+      - My E keeps sagging
+      - The tuner says my open G is too high
+      - My middle D is way off pitch
+      - What can I do about my flat F?
+      - Which note is furthest off?
+      - My top A is under the pitch
 
   - id: note-fingering
     title: the fingering of a note
@@ -126,32 +195,47 @@ topics:
     keywords: >-
       notename fingering, how finger notename, how play notename, what position notename, which
       position notename, which valve notename, what valve notename, press notename, which finger
-      notename, what finger notename, where notename slide
+      notename, what finger notename, where notename slide, where is notename, button notename, hold
+      down notename, finger notename, notename position, valve for notename, key for notename, how
+      do you do a notename, show notename
     asks:
       - How do I play F sharp?
       - What is the fingering for B flat?
       - Which valves do I press for E?
       - What position is D in?
+      - Where is A flat?
+      - How do you do a C sharp?
+      - Which buttons make a G?
+      - What do I hold down for low B?
+      - I forgot how to finger E flat
+      - Show me B natural
 
   - id: scale-notes
     title: the notes of a scale
     isComputed: true
     keywords: >-
-      notename major, notename minor, notename scale, notename key signature
+      notename major, notename minor, notename scale, notename key signature, notename major note,
+      notename major sharp, notename major flat, notename minor note, notename harmonic minor,
+      notename natural minor, notename melodic minor, notename major scale, notename minor scale,
+      spell scale
     asks:
       - What notes are in D major?
       - How many sharps does E major have?
       - How do I play the concert B flat scale?
       - What is the key signature of G minor?
+      - Spell the A major scale
+      - Which flats are in E flat major?
+      - Teach me the F scale
+      - What is in B harmonic minor?
 
   - id: greeting
     title: saying hello
     isComputed: true
     keywords: >-
       who you, what can you, are you robot, are you real, are you human, are you ai, your name,
-      chatgpt, you help with
+      chatgpt, you help with, help me please
     hints: >-
-      hello, hi, hey, hiya, good morning, good evening, help, coach, yo
+      hello, hi, hey, hiya, good morning, good evening, coach, yo
     asks:
       - Hello
       - Hi coach
@@ -160,13 +244,19 @@ topics:
       - Are you a real person?
       - Help
       - What can I ask you?
+      - Good afternoon
+      - Is this a bot?
+      - How does this chat work?
+      - What do you know about?
+      - How are you?
 
   - id: thanks
     title: saying thanks
     isComputed: true
     hints: >-
       thank, thx, ty, cheers, ok, okay, cool, great, bye, goodbye, awesome, got it, will do, nice,
-      perfect
+      perfect, sounds good, brilliant, appreciate, makes sense, lovely, sweet, alright, wow, no,
+      nope, nah, good night, see you
     asks:
       - Thanks
       - Thank you, that helped
@@ -174,3 +264,8 @@ topics:
       - Great, I will try that
       - Bye
       - That worked
+      - Thanks a lot coach
+      - Brilliant, see you tomorrow
+      - That makes sense
+      - Sounds good
+      - Appreciate it

@@ -9,13 +9,19 @@ from windway.coach.answers.from_guide import answer_from_guide
 from windway.coach.guide import Entry
 from windway.coach.knowledge import Knowledge
 from windway.coach.language.question import Question, parse_question
+from windway.coach.language.search import TopicMatch
 from windway.coach.player import Player, create_player
-from windway.coach.schemas import CoachContext
+from windway.coach.schemas import MAX_QUESTION_LENGTH, CoachContext
 
 SAFETY_TOPIC = "safety"
 UNKNOWN_TOPIC = "unknown"
 OTHER_INSTRUMENT_TOPIC = "other-instrument"
-RELATED_ENTRY_COUNT = 3
+THANKS_TOPIC = "thanks"
+MAX_EARLIER_QUESTIONS = 10
+NEARBY_TOPIC_COUNT = 3
+MIN_NEARBY_SCORE = 0.6
+# A runner-up with this share of the best score is answered too.
+MIN_RUNNER_UP_SHARE = 0.85
 
 COMPUTED_ANSWERS: dict[str, Callable[[Question, Player], Answer]] = {
     "what-to-practise": practice.recommend_practice,
@@ -27,7 +33,7 @@ COMPUTED_ANSWERS: dict[str, Callable[[Question, Player], Answer]] = {
     "note-fingering": notes.explain_note_fingering,
     "scale-notes": notes.list_scale_spelling,
     "greeting": conversation.introduce_coach,
-    "thanks": conversation.acknowledge_thanks,
+    THANKS_TOPIC: conversation.acknowledge_thanks,
 }
 
 
@@ -44,29 +50,29 @@ class Draft:
 
 def compose_draft(knowledge: Knowledge, text: str, context: CoachContext) -> Draft:
     player = create_player(knowledge, context)
-    follow_up = parse_question(text, knowledge.analyzer).follow_up
+    question = parse_question(text, knowledge.analyzer)
+    follow_up = question.follow_up
     earlier_draft = _find_earlier_draft(player) if follow_up else None
     if follow_up is None or earlier_draft is None:
-        return _answer_question(text, player)
+        return _answer_question(question, player)
     answer = conversation.continue_answer(follow_up, earlier_draft.answer, player)
     return replace(earlier_draft, question_text=text, answer=answer)
 
 
 def _find_earlier_draft(player: Player) -> Draft | None:
     """Answer the last real question again, since the server stores no conversation."""
-    for message in reversed(player.context.messages):
-        if message.role != "user":
-            continue
-        if parse_question(message.text, player.knowledge.analyzer).follow_up is None:
-            draft = _answer_question(message.text, player)
-            if draft.topic_id != "thanks":
+    texts = [message.text for message in player.context.messages if message.role == "user"]
+    for text in reversed(texts[-MAX_EARLIER_QUESTIONS:]):
+        question = parse_question(text[:MAX_QUESTION_LENGTH], player.knowledge.analyzer)
+        if question.follow_up is None:
+            draft = _answer_question(question, player)
+            if draft.topic_id != THANKS_TOPIC:
                 return draft
     return None
 
 
-def _answer_question(text: str, player: Player) -> Draft:
-    knowledge = player.knowledge
-    question = parse_question(text, knowledge.analyzer)
+def _answer_question(question: Question, player: Player) -> Draft:
+    knowledge, text = player.knowledge, question.text
     if rule := knowledge.safety.find_rule(question.corrected_text):
         answer = Answer((rule.answer,), rule.why, rule.more, is_verbatim=True)
         return Draft(text, player, SAFETY_TOPIC, answer, [])
@@ -75,22 +81,37 @@ def _answer_question(text: str, player: Player) -> Draft:
 
     matches = knowledge.index.rank_topics(question.terms, player.context.instrument)
     topic = matches[0].topic
+    nearby_topics = [
+        match.topic
+        for match in matches[:NEARBY_TOPIC_COUNT]
+        if match.topic.id in player.entries and match.score >= MIN_NEARBY_SCORE
+    ]
     is_answerable = knowledge.index.is_answerable(matches[0], question.terms)
     if name := conversation.find_other_instrument(question, topic, is_answerable, player):
         answer = conversation.decline_other_instrument(name, player)
         return Draft(text, player, OTHER_INSTRUMENT_TOPIC, answer, [])
     if not is_answerable:
-        return Draft(text, player, UNKNOWN_TOPIC, conversation.admit_unknown(player), [])
+        suggestions = nearby_topics if knowledge.index.has_music_term(question.terms) else []
+        answer = conversation.admit_unknown(player, suggestions)
+        return Draft(text, player, UNKNOWN_TOPIC, answer, [])
 
-    if topic.is_computed:
-        answer = COMPUTED_ANSWERS[topic.id](question, player)
-    elif topic.id in player.entries:
-        answer = answer_from_guide(player.entries[topic.id], question, player)
-    else:
-        answer = conversation.decline_other_topic(topic, player)
-    related_entries = [
-        player.entries[match.topic.id]
-        for match in matches[:RELATED_ENTRY_COUNT]
-        if match.topic.id in player.entries
-    ]
+    answer = _answer_topic(matches[0], matches[1], question, player)
+    related_entries = [player.entries[nearby.id] for nearby in nearby_topics]
     return Draft(text, player, topic.id, answer, related_entries)
+
+
+def _answer_topic(
+    best: TopicMatch, runner_up: TopicMatch, question: Question, player: Player
+) -> Answer:
+    topic = best.topic
+    if topic.is_computed:
+        return COMPUTED_ANSWERS[topic.id](question, player)
+    if topic.id not in player.entries:
+        return conversation.decline_other_topic(topic, player)
+    answer = answer_from_guide(player.entries[topic.id], question, player)
+    if not best.has_keyword:
+        return conversation.add_uncertainty(answer, topic)
+    is_close = runner_up.has_keyword and runner_up.score >= MIN_RUNNER_UP_SHARE * best.score
+    if is_close and runner_up.topic.id in player.entries:
+        return conversation.add_second_topic(answer, runner_up.topic, player)
+    return answer

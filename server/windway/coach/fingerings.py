@@ -1,5 +1,7 @@
 """Standard fingerings and slide positions (content/coach/fingerings.yaml)."""
 
+from pydantic import Field
+
 from windway.music.base import MusicModel
 from windway.music.notes import parse_note
 from windway.music.types import Instrument
@@ -29,7 +31,7 @@ class Overblow(MusicModel):
 
 
 class Chart(MusicModel):
-    notes: dict[str, str] = {}
+    notes: dict[str, str] = Field(default_factory=dict)
     overblows: tuple[Overblow, ...] = ()
     series: tuple[HarmonicSeries, ...] = ()
     legend: str

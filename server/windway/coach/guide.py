@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Annotated, Any, Literal
 
 import yaml
-from pydantic import BeforeValidator
+from pydantic import BeforeValidator, Field
 
 from windway.music.base import MusicModel
 from windway.music.exercises import ExercisePreset
@@ -31,7 +31,7 @@ class Topic(MusicModel):
 class Entry(MusicModel):
     topic: str
     answer: str
-    levels: dict[Level, str] = {}
+    levels: dict[Level, str] = Field(default_factory=dict)
     why: str
     more: str
     exercise: ExercisePreset | StandardExercise | None = None

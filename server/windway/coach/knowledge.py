@@ -23,6 +23,8 @@ class Knowledge:
     index: TopicIndex
     safety: SafetyRules
     fingerings: FingeringTable
+    glossary: dict[tuple[str, ...], str]
+    """Definitions, by the spellings of their term."""
     instruments: InstrumentTable
     intonation: IntonationTable
 
@@ -39,12 +41,14 @@ def _build_knowledge(content_directory: Path) -> Knowledge:
     guide = load_guide(coach_directory)
     vocabulary = Vocabulary.model_validate(read_yaml(coach_directory / "vocabulary.yaml"))
     analyzer = Analyzer(vocabulary, list_guide_texts(guide))
+    definitions = read_yaml(coach_directory / "glossary.yaml")["definitions"]
     return Knowledge(
         guide=guide,
         analyzer=analyzer,
         index=TopicIndex(guide, analyzer),
         safety=SafetyRules.model_validate(read_yaml(coach_directory / "safety.yaml")),
         fingerings=FingeringTable.model_validate(read_yaml(coach_directory / "fingerings.yaml")),
+        glossary={tuple(term.split(", ")): text for term, text in definitions.items()},
         instruments=load_instruments(content_directory),
         intonation=load_intonation(content_directory),
     )

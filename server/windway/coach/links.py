@@ -25,9 +25,10 @@ class LessonTitle:
 
 
 def list_lessons(session: Session, instrument: Instrument) -> list[LessonTitle]:
+    """Return the lessons that teach a skill. A piece's title says little about what it teaches."""
     rows = session.exec(
         select(LessonRow.id, LessonRow.title, LessonRow.level)
-        .where(LessonRow.instrument == instrument)
+        .where(LessonRow.instrument == instrument, LessonRow.category != "repertoire")
         .order_by("order")
     )
     return [LessonTitle(*row) for row in rows]
@@ -57,20 +58,17 @@ def _format_label(exercise: ExercisePreset) -> str:
 def _find_lesson(
     lesson_words: Sequence[str], player: Player, lessons: Sequence[LessonTitle]
 ) -> LessonTitle | None:
-    """Return the lesson nearest the player's level whose title has one of `lesson_words`.
+    """Return a lesson with one of `lesson_words` at the start of a word of its title.
 
-    An earlier word wins within a level. A lesson two levels above the player is left out.
+    Earlier words and nearer levels rank higher. A lesson two levels above the player is left out.
     """
-    analyzer = player.knowledge.analyzer
     levels = get_args(Level)
-    phrases = [set(analyzer.extract_terms(words)) for words in lesson_words]
     candidates = []
     for lesson in lessons:
         levels_above = levels.index(lesson.level) - levels.index(player.context.level)
-        title_terms = set(analyzer.extract_terms(lesson.title))
         candidates += [
-            ((abs(levels_above), index), lesson)
-            for index, phrase in enumerate(phrases)
-            if phrase <= title_terms and levels_above <= 1
+            ((abs(levels_above) + index, index), lesson)
+            for index, words in enumerate(lesson_words)
+            if f" {words}" in f" {lesson.title.lower()}" and levels_above <= 1
         ]
     return min(candidates, key=lambda candidate: candidate[0])[1] if candidates else None

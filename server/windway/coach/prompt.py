@@ -4,7 +4,7 @@ import re
 
 from windway.coach.answers.entries import format_entry
 from windway.coach.answers.figures import describe_player
-from windway.coach.composer import Draft
+from windway.coach.composer import UNKNOWN_TOPIC, Draft
 from windway.coach.schemas import MAX_REPLY_LENGTH
 
 # About 3,000 tokens of English. With the reply, that fits Ollama's default context of 4,096,
@@ -54,7 +54,7 @@ def _create_system_text(draft: Draft) -> str:
     sections = {
         "Player": "\n".join(describe_player(draft.player)),
         "Guide": "\n\n".join(f"{item.text} {item.why} {item.more}" for item in answers),
-        "Draft": draft.answer.text,
+        "Draft": "" if draft.topic_id == UNKNOWN_TOPIC else draft.answer.text,
     }
     return "\n\n".join(
         [INSTRUCTIONS, *(f"{title}:\n{text}" for title, text in sections.items() if text)]

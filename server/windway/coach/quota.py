@@ -73,4 +73,6 @@ def transfer_usage(session: Session, source_account_id: str, target_account_id: 
     for usage in session.exec(
         select(CoachUsage).where(CoachUsage.account_id == source_account_id)
     ).all():
-        session.merge(CoachUsage(**usage.model_dump() | {"account_id": target_account_id}))
+        session.merge(
+            CoachUsage.model_validate(usage.model_dump(), update={"account_id": target_account_id})
+        )

@@ -2,7 +2,7 @@
 
 from collections import Counter, defaultdict
 from dataclasses import dataclass
-from statistics import mean, median
+from statistics import fmean
 from typing import Literal
 
 from windway.coach.schemas import CoachAttempt, CoachContext, SessionType
@@ -15,7 +15,10 @@ WEEK_DAYS = 7
 NOTICEABLE_CENTS = 10
 TRACE_VALUES_PER_SEC = 10
 MIN_TRACE_VALUES = 20
-DRIFT_WINDOW_VALUES = 5
+# Two cycles of a typical vibrato.
+DRIFT_WINDOW_VALUES = 4
+# The note counts as steady until it has made this share of its whole drift.
+STEADY_DRIFT_SHARE = 1 / 3
 
 Skill = Literal["pitch", "rhythm", "sustain", "tone"]
 
@@ -103,8 +106,8 @@ def find_weakest_skill(attempts: list[CoachAttempt]) -> tuple[Skill, int]:
     for attempt in attempts:
         for skill, score in get_skill_scores(attempt).items():
             scores[skill].append(score)
-    weakest = min(scores, key=lambda skill: mean(scores[skill]))
-    return weakest, round(mean(scores[weakest]))
+    weakest = min(scores, key=lambda skill: fmean(scores[skill]))
+    return weakest, round(fmean(scores[weakest]))
 
 
 def find_trend(attempts: list[CoachAttempt]) -> tuple[CoachAttempt, CoachAttempt] | None:
@@ -134,7 +137,7 @@ def list_note_tunings(
                 names.setdefault(midi, spell_attempt_note(attempt, midi))
                 attempt_indexes[midi].add(index)
     tunings = [
-        NoteTuning(midi, names[midi], round(mean(values)), len(attempt_indexes[midi]))
+        NoteTuning(midi, names[midi], round(fmean(values)), len(attempt_indexes[midi]))
         for midi, values in cents.items()
     ]
     return sorted(
@@ -157,16 +160,15 @@ def find_drift(attempt: CoachAttempt) -> Drift | None:
     if len(trace) < MIN_TRACE_VALUES:
         return None
     quarter_length = len(trace) // 4
-    start_cents = median(trace[:quarter_length])
-    change = median(trace[-quarter_length:]) - start_cents
+    start_cents = fmean(trace[:quarter_length])
+    change = fmean(trace[-quarter_length:]) - start_cents
     if abs(change) < NOTICEABLE_CENTS:
         return None
-    last_steady_index = max(
-        (
-            index
-            for index in range(len(trace))
-            if (median(trace[index : index + DRIFT_WINDOW_VALUES]) - start_cents) / change < 1 / 3
-        ),
-        default=0,
-    )
-    return Drift(round(last_steady_index / TRACE_VALUES_PER_SEC), round(change))
+    drift_shares = [
+        (fmean(trace[index : index + DRIFT_WINDOW_VALUES]) - start_cents) / change
+        for index in range(len(trace))
+    ]
+    steady_indexes = [
+        index for index, share in enumerate(drift_shares) if share < STEADY_DRIFT_SHARE
+    ]
+    return Drift(round(max(steady_indexes, default=0) / TRACE_VALUES_PER_SEC), round(change))

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from windway.coach.answers.answer import Answer
+from windway.coach.answers.entries import format_entry
 from windway.coach.answers.wording import join_items
 from windway.coach.guide import Topic
 from windway.coach.language.follow_ups import FollowUp
@@ -28,11 +29,26 @@ def acknowledge_thanks(question: Question, player: Player) -> Answer:
     return Answer(("Enjoy your practice, and ask me whenever something comes up.",))
 
 
-def admit_unknown(player: Player) -> Answer:
+def admit_unknown(player: Player, suggestions: list[Topic]) -> Answer:
+    offer = _list_subjects(player)
+    if suggestions:
+        titles = join_items([topic.title for topic in suggestions])
+        offer = f"The nearest I can help with is {titles}. Ask me about that, or try other words."
     return Answer(
-        paragraphs=("I don't know the answer to that one.", _list_subjects(player)),
-        why="I answer only from my practice guide and your own results, and would rather not guess.",
+        paragraphs=("I don't know the answer to that one.", offer),
+        why="I answer only from my practice guide and your results, and would rather not guess.",
     )
+
+
+def add_uncertainty(answer: Answer, topic: Topic) -> Answer:
+    """Name the topic of a weak match, so that the player can tell if it is the wrong one."""
+    opening = f"I think this is about {topic.title}. If not, try asking in other words."
+    return replace(answer, paragraphs=(opening, *answer.paragraphs))
+
+
+def add_second_topic(answer: Answer, topic: Topic, player: Player) -> Answer:
+    second_text = format_entry(player.entries[topic.id], player).text
+    return replace(answer, paragraphs=(*answer.paragraphs, f"On {topic.title}: {second_text}"))
 
 
 def request_subject() -> Answer:
@@ -58,7 +74,7 @@ def continue_answer(follow_up: FollowUp, earlier: Answer, player: Player) -> Ans
     if earlier.is_verbatim:
         return earlier
     text = "That is all I have on this one. A teacher who can hear you play could take it further."
-    return replace(earlier, paragraphs=(text,))
+    return Answer((text,))
 
 
 def find_other_instrument(
@@ -85,13 +101,15 @@ def decline_other_instrument(name: str, player: Player) -> Answer:
         f"where the advice can be quite different. Choose {name.capitalize()} in Settings and ask "
         "again, and I will answer for that."
     )
-    return Answer((text,), why="Advice for one instrument can build bad habits on another.")
+    return Answer(
+        (text,), why="Advice for one instrument can build bad habits on another.", is_verbatim=True
+    )
 
 
 def decline_other_topic(topic: Topic, player: Player) -> Answer:
     instruments = join_items(player.knowledge.guide.list_instruments(topic.id))
     text = (
-        f"That does not come up on the {player.context.instrument}: my advice on {topic.title} is "
-        f"for the {instruments}. If you have changed instrument, choose the new one in Settings."
+        f"That is not part of playing the {player.context.instrument}. It applies to the "
+        f"{instruments}. If you have changed instrument, choose the new one in Settings."
     )
     return Answer((text,), more=_list_subjects(player))

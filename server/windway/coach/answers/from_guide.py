@@ -7,13 +7,11 @@ from functools import partial
 from windway.coach.answers import figures
 from windway.coach.answers.answer import Answer
 from windway.coach.answers.entries import format_entry
+from windway.coach.answers.glossary import define_terms
 from windway.coach.answers.notes import describe_concert_note
 from windway.coach.guide import Entry
 from windway.coach.language.question import Question
 from windway.coach.player import Player
-
-# The number of a question's terms that only `why` or `more` must have, to be added at once.
-MIN_DETAIL_TERMS = 1
 
 FIGURES_BY_TOPIC: dict[str, Callable[[Player], str]] = {
     "tone": partial(figures.describe_skill, skill="tone"),
@@ -37,6 +35,8 @@ FIGURES_BY_TOPIC: dict[str, Callable[[Player], str]] = {
 
 def answer_from_guide(entry: Entry, question: Question, player: Player) -> Answer:
     answer = format_entry(entry, player)
+    if entry.topic == "music-terms":
+        answer = define_terms(question, player, answer)
     opening = describe_concert_note(question, player) if entry.topic == "transposition" else ""
     describe_figures = FIGURES_BY_TOPIC.get(entry.topic)
     paragraphs = (
@@ -49,7 +49,9 @@ def answer_from_guide(entry: Entry, question: Question, player: Player) -> Answe
 
 
 def _choose_detail(answer: Answer, question: Question, player: Player) -> str:
-    """Return `more` or `why` if it has words of the question that the short answer lacks."""
+    """Return `why` if asked, or else the part with terms of the question that the answer lacks."""
+    if question.has_word("why"):
+        return answer.why
     analyzer = player.knowledge.analyzer
     missing_terms = set(analyzer.remove_stop_terms(question.terms)) - analyzer.neutral_terms
     missing_terms -= set(analyzer.extract_terms(f"{answer.text} {player.context.instrument} play"))
@@ -58,6 +60,4 @@ def _choose_detail(answer: Answer, question: Question, player: Player) -> str:
         for detail in (answer.more, answer.why)
     }
     detail = max(counts, key=counts.__getitem__)
-    if counts[detail] >= MIN_DETAIL_TERMS:
-        return detail
-    return answer.why if question.has_word("why") else ""
+    return detail if counts[detail] else ""

@@ -13,7 +13,7 @@ from windway.music.exercises import ExercisePreset
 from windway.music.notes import format_accidentals
 from windway.music.types import Level
 
-MAX_PLAN_MINUTES: dict[Level, int] = {"beginner": 60, "intermediate": 120, "advanced": 180}
+MAX_PLAN_MINUTES: dict[Level, int] = {"beginner": 60, "intermediate": 90, "advanced": 90}
 MIN_TARGET_REMAINDER_MINUTES = 5
 QUICK_PLAN_MINUTES = 10
 EXERCISE_WEIGHT = 2.0
@@ -51,8 +51,10 @@ def create_plan(question: Question, player: Player) -> Answer:
             _get_weight(scale, focus),
             min_plan_minutes=4,
         ),
+        Block("A study, or the technique that you find hardest.", 3, min_plan_minutes=40),
         Block("Rest, with the instrument down.", 1, min_plan_minutes=30),
         Block(MUSIC_TASKS[player.context.level], 4, min_plan_minutes=8),
+        Block("Rest again, and stretch.", 1, min_plan_minutes=60),
         Block("Sight-read something easy, without stopping.", 1.2, min_plan_minutes=25),
         Block("Play something that you enjoy.", 1.3, min_plan_minutes=15),
     ]

@@ -34,14 +34,16 @@ def recommend_practice(question: Question, player: Player) -> Answer:
         return _recommend_first_recording(player)
     focus = choose_focus(player, player.attempts)
     scale = player.find_latest_attempt("scale")
-    findings = join_sentences(
-        figures.describe_attempt(scale) if scale else "", figures.describe_long_tones(player)
-    )
     entry = player.entries[focus.topic_id]
+    tuning = figures.describe_tuning(player)
     return Answer(
-        paragraphs=(findings, join_sentences(figures.describe_gap(player), focus.advice)),
+        paragraphs=(
+            figures.describe_attempt(scale) if scale else "",
+            figures.describe_long_tones(player),
+            join_sentences(figures.describe_gap(player), focus.advice),
+        ),
         why=join_sentences(figures.describe_weakest_skill(player), entry.why),
-        more=entry.more,
+        more=join_sentences(entry.more, "" if tuning in focus.advice else tuning),
         exercises=(focus.exercise,),
         lesson_words=entry.lesson_words,
     )
@@ -77,7 +79,7 @@ def choose_focus(player: Player, attempts: list[CoachAttempt], skill: Skill | No
     exercise = shift_exercise(attempt.exercise, 0)
     if exercise.kind == "longTone" and find_drift(attempt):
         advice = (
-            f"A pitch that drifts usually means that the air is changing speed. Today, hold "
+            f"Drifting pitch is usually the air changing speed. Today, hold "
             f"{format_accidentals(exercise.note)} for {exercise.duration_sec} seconds, three "
             "times, and think of blowing through the end of the note."
         )
@@ -101,7 +103,9 @@ def _slow_scale(attempt: CoachAttempt, scale: ScalePreset, skill: Skill) -> Focu
     slower_scale = scale.model_copy(update={"tempo": tempo})
     task = f"Play the {format_exercise(scale)} at {tempo} BPM"
     if skill == "rhythm":
-        advice = f'Work on rhythm. {task}, counting "one and two and" so that no note comes early.'
+        advice = (
+            f'Work on rhythm. {task}, counting "one and two and" so that each note lands on time.'
+        )
         return Focus(advice, slower_scale, "rushing")
     if any(result.status != "detected" for result in attempt.note_results):
         advice = f"Some notes were wrong or unclear. {task}, naming each note to yourself first."

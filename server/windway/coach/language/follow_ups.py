@@ -22,7 +22,8 @@ _PATTERNS: dict[FollowUp, str] = {
     "more": (
         r"(?:(?:tell|give|show) me |say |explain |any |some )*(?:a bit |a little )?more"
         r"(?: details?| tips?| info| ideas| advice)?|go on|continue|keep going|elaborate|and|yes"
-        r"|(?:is there )?anything else(?: i can (?:do|try))?|what else(?: (?:can|should) i (?:do|try))?"
+        r"|(?:is there )?anything else(?: i can (?:do|try))?"
+        r"|what else(?: (?:can|should) i (?:do|try))?"
         r"|then what|(?:any other|another) (?:tips?|ideas?|suggestions?|advice|way)|how"
         r"|how (?:do|can|should) i (?:do|fix|practi[sc]e|stop) (?:that|this|it)"
         r"|(?:for )?how (?:long|often)(?: should i do)?|(?:give me )?an example"

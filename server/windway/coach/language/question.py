@@ -13,6 +13,7 @@ from windway.coach.language.terms import Analyzer, Terms
 
 @dataclass(frozen=True)
 class Question:
+    text: str
     corrected_text: str
     terms: Terms
     notes: list[NoteMention]
@@ -28,6 +29,7 @@ def parse_question(text: str, analyzer: Analyzer) -> Question:
     normalized_text = normalize_text(text)
     corrected_text = analyzer.correct_text(text)
     return Question(
+        text=text,
         corrected_text=corrected_text,
         terms=analyzer.extract_terms(text),
         notes=find_notes(normalized_text),

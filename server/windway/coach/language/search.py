@@ -11,18 +11,22 @@ from windway.coach.language.terms import Analyzer, Terms
 from windway.music.types import Instrument
 
 KEYWORD_WEIGHT = 1.0
-DOMINANT_KEYWORD_WEIGHT = 1.5
-HINT_WEIGHT = 0.35
-ASK_WEIGHT = 0.16
-ENTRY_WEIGHT = 0.08
+DOMINANT_KEYWORD_WEIGHT = 1.3
+HINT_WEIGHT = 0.3
+# The keyword score of a question that equals one of the topic's asks.
+EXACT_ASK_SCORE = 3.0
+TOPIC_TEXT_WEIGHT = 0.24
+ENTRY_TEXT_WEIGHT = 0.14
 # The factor for a topic that has no entry for the player's instrument.
 OTHER_INSTRUMENT_WEIGHT = 0.6
 
-MIN_SCORE = 0.6
-MIN_SCORE_WITHOUT_KEYWORD_OR_HINT = 0.75
-# The largest share of a question's terms that may be absent from the guide.
-MAX_UNKNOWN_SHARE_WITH_MUSIC_TERM = 0.4
-MAX_UNKNOWN_SHARE_WITH_KEYWORD = 0.26
+MIN_SCORE_WITH_HINT = 0.6
+MIN_SCORE_WITHOUT_HINT = 0.8
+DECISIVE_SCORE = 2.5
+# Shares of the question's subject terms.
+MAX_SHARE_ABSENT_FROM_GUIDE = 0.4
+MIN_SHARE_IN_TOPIC_WITH_KEYWORD = 0.5
+MIN_SHARE_IN_TOPIC_WITHOUT_KEYWORD = 0.7
 
 
 @dataclass(frozen=True)
@@ -54,11 +58,20 @@ class TopicIndex:
         self._topics = list(guide.topics.values())
         self._keywords = {topic.id: self._parse_keywords(topic.keywords) for topic in self._topics}
         self._hints = {topic.id: self._parse_keywords(topic.hints) for topic in self._topics}
+        self._topic_id_by_ask = {
+            analyzer.extract_terms(ask): topic.id for topic in self._topics for ask in topic.asks
+        }
         self._terms_by_text = {
             text: analyzer.extract_content_terms(text) for text in list_guide_texts(guide)
         }
         self._known_terms = analyzer.music_terms.union(*self._terms_by_text.values())
-        self._ask_index = self._build_index(_list_topic_texts(topic) for topic in self._topics)
+        self._terms_by_topic = {
+            topic.id: {
+                term for text in _list_topic_texts(topic) for term in self._terms_by_text[text]
+            }
+            for topic in self._topics
+        }
+        self._topic_index = self._build_index(_list_topic_texts(topic) for topic in self._topics)
         self._entry_indexes = {
             instrument: self._build_index(
                 _list_entry_texts(entries.get(topic.id)) or list(topic.asks)
@@ -71,8 +84,8 @@ class TopicIndex:
         """Return every topic, best first."""
         # bm25s needs at least one token, and ignores those that it has not indexed.
         query = sorted(set(self._analyzer.remove_stop_terms(terms))) or ["?"]
-        text_scores = ASK_WEIGHT * self._ask_index.get_scores(query)
-        text_scores += ENTRY_WEIGHT * self._entry_indexes[instrument].get_scores(query)
+        text_scores = TOPIC_TEXT_WEIGHT * self._topic_index.get_scores(query)
+        text_scores += ENTRY_TEXT_WEIGHT * self._entry_indexes[instrument].get_scores(query)
         matches = [
             self._score_topic(topic, float(text_score), terms, instrument)
             for topic, text_score in zip(self._topics, text_scores, strict=True)
@@ -82,33 +95,45 @@ class TopicIndex:
     def is_answerable(self, match: TopicMatch, terms: Terms) -> bool:
         """Decide whether `match` fits, or the question is about something else.
 
-        "How do I clean my oven?" has a keyword, but no music term and a word that the guide lacks.
+        Without a music term, the topic must account for most of the question.
         """
-        has_cue = match.has_keyword or match.has_hint
-        if match.score < (MIN_SCORE if has_cue else MIN_SCORE_WITHOUT_KEYWORD_OR_HINT):
+        analyzer = self._analyzer
+        min_score = MIN_SCORE_WITH_HINT if match.has_hint else MIN_SCORE_WITHOUT_HINT
+        if match.score < min_score and not match.has_keyword:
             return False
-        unknown_share = self.measure_unknown_share(terms)
+        subject_terms = {
+            term
+            for term in analyzer.remove_stop_terms(terms)
+            if term not in analyzer.neutral_terms and not term[0].isdigit()
+        }
+        term_count = len(subject_terms)
+        absent_count = len(subject_terms - self._known_terms)
+        is_in_guide = absent_count <= MAX_SHARE_ABSENT_FROM_GUIDE * term_count
         if self.has_music_term(terms):
-            return match.has_keyword or unknown_share <= MAX_UNKNOWN_SHARE_WITH_MUSIC_TERM
-        if match.has_keyword:
-            return unknown_share <= MAX_UNKNOWN_SHARE_WITH_KEYWORD
-        return match.has_hint and unknown_share == 0
+            # A guide entry can open by naming its topic. A computed answer needs a closer fit.
+            if match.has_keyword or not match.topic.is_computed:
+                return match.has_keyword or is_in_guide
+        elif not analyzer.off_topic_terms.isdisjoint(terms):
+            return False
+        if match.score >= DECISIVE_SCORE:
+            return True
+        min_share = (
+            MIN_SHARE_IN_TOPIC_WITH_KEYWORD
+            if match.has_keyword
+            else MIN_SHARE_IN_TOPIC_WITHOUT_KEYWORD
+        )
+        topic_count = len(subject_terms & self._terms_by_topic[match.topic.id])
+        return is_in_guide and topic_count >= min_share * term_count
 
     def has_music_term(self, terms: Terms) -> bool:
         return not self._analyzer.music_terms.isdisjoint(terms)
-
-    def measure_unknown_share(self, terms: Terms) -> float:
-        subject_terms = {
-            term
-            for term in self._analyzer.remove_stop_terms(terms)
-            if term not in self._analyzer.neutral_terms and not term[0].isdigit()
-        }
-        return len(subject_terms - self._known_terms) / max(1, len(subject_terms))
 
     def _score_topic(
         self, topic: Topic, text_score: float, terms: Terms, instrument: Instrument
     ) -> TopicMatch:
         keyword_score = score_keywords(self._keywords[topic.id], terms, self._analyzer.stop_terms)
+        if self._topic_id_by_ask.get(terms) == topic.id:
+            keyword_score = EXACT_ASK_SCORE
         hint_score = score_keywords(self._hints[topic.id], terms, self._analyzer.stop_terms)
         keyword_weight = DOMINANT_KEYWORD_WEIGHT if topic.is_dominant else KEYWORD_WEIGHT
         score = text_score + max(keyword_weight * keyword_score, HINT_WEIGHT * hint_score)

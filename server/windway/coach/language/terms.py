@@ -36,6 +36,7 @@ class Vocabulary(MusicModel):
     stop_words: CommaSeparated
     neutral_words: CommaSeparated
     music_words: CommaSeparated
+    off_topic_words: CommaSeparated
 
 
 def split_words(text: str) -> list[str]:
@@ -56,6 +57,7 @@ class Analyzer:
         self._english = SpellChecker()
         inflections = {word + suffix for word in self._word_counts for suffix in _SUFFIXES}
         self._known_words = sorted(self._english.known(inflections).union(self._word_counts))
+        self._correct_word = lru_cache(WORD_CACHE_SIZE)(self._find_correction)
         self._synonyms = {
             self._stem_words(phrase): self._stem_words(canonical)
             for canonical, phrases in vocabulary.synonyms.items()
@@ -65,6 +67,7 @@ class Analyzer:
         self.linking_terms = self._collect_terms(vocabulary.linking_words)
         self.stop_terms = self._collect_terms(vocabulary.stop_words) | self.linking_terms
         self.neutral_terms = self._collect_terms(vocabulary.neutral_words)
+        self.off_topic_terms = self._collect_terms(vocabulary.off_topic_words)
         self.music_terms = self._collect_terms(vocabulary.music_words)
 
     def correct_text(self, text: str) -> str:
@@ -105,7 +108,7 @@ class Analyzer:
             for word in split_words(text)
         )
 
-    def _correct_word(self, word: str) -> str:
+    def _find_correction(self, word: str) -> str:
         if word in self._spellings:
             return self._spellings[word]
         if word in self._word_counts or len(word) < MIN_CORRECTED_LENGTH or not word.isalpha():
@@ -120,7 +123,7 @@ class Analyzer:
         ranked_matches = [
             (
                 distance,
-                bool(Counter(word) - Counter(candidate)),
+                not Counter(word) <= Counter(candidate),
                 -self._word_counts[candidate],
                 candidate,
             )
