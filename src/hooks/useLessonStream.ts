@@ -7,7 +7,7 @@ import { findLessonProgress } from "@/src/storage/lessonProgress";
 
 import { useAccountScope } from "./useAccount";
 import { recheckCatalogue } from "./useCatalogue";
-import { recheckEntitlement, useStoreEntitlement } from "./useEntitlement";
+import { useLockPremium } from "./useEntitlement";
 import { useServices } from "./useServices";
 
 export type LessonStream = { url: string; startPositionSec: number };
@@ -24,7 +24,7 @@ export function useLessonStream(lesson: Lesson): UseMutationResult<LessonStream,
   const services = useServices();
   const scope = useAccountScope();
   const queryClient = useQueryClient();
-  const storeEntitlement = useStoreEntitlement();
+  const lockPremium = useLockPremium();
   return useMutation({
     mutationFn: async () => {
       const url = await requestStreamUrl(services, lesson.id);
@@ -35,9 +35,7 @@ export function useLessonStream(lesson: Lesson): UseMutationResult<LessonStream,
       const failure = getStreamFailure(error);
       if (failure === "failed") return;
       void recheckCatalogue(queryClient);
-      if (failure !== "locked") return;
-      await storeEntitlement(null);
-      void recheckEntitlement(queryClient);
+      if (failure === "locked") await lockPremium();
     },
   });
 }

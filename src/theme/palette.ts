@@ -14,8 +14,8 @@ export const brandColors = {
   highlight: "#F6CD7C",
 };
 
-/** Behind a video, and over it under text and controls, in both schemes. */
-export const videoColors = { background: "#0B0A0E", scrim: "#0B0A0EE6" };
+/** Behind a video, and over it under controls, in both schemes. */
+export const videoColors = { background: "#0B0A0E", scrim: "#0B0A0EB3" };
 
 const NEUTRAL_COLORS = {
   light: {

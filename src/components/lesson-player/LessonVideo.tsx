@@ -1,6 +1,6 @@
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { AppState, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { showToast } from "@/src/components/ui/Toast";
@@ -38,6 +38,16 @@ export function LessonVideo({ lesson, stream, endOverlay, onFailure }: Props) {
   // A layout effect is cleaned up before `useVideoPlayer` releases the player.
   useLayoutEffect(() => playback.connectPlayer(), [playback]);
   useEffect(() => playback.setRate(rate), [playback, rate]);
+
+  // The native player pauses in the background, but one that is still loading would start there.
+  useEffect(() => {
+    const pauseInBackground = (): void => {
+      if (AppState.currentState === "background") playback.pause();
+    };
+    pauseInBackground();
+    const subscription = AppState.addEventListener("change", pauseInBackground);
+    return () => subscription.remove();
+  }, [playback]);
 
   const reportFailure = useEffectEvent(onFailure);
   useEffect(() => {

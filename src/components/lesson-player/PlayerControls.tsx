@@ -38,7 +38,7 @@ export function PlayerControls(props: Props) {
       onPress={() => onSeek?.(positionSec + offsetSec)}
       style={styles.skip}
     >
-      <Icon source={offsetSec < 0 ? RotateCcw : RotateCw} color="onHero" size={32} />
+      <Icon source={offsetSec < 0 ? RotateCcw : RotateCw} color="onHero" size={36} />
       <Text aria-hidden color="onHero" allowFontScaling={false} style={styles.skipLabel}>
         {SKIP_SEC}
       </Text>
@@ -79,5 +79,11 @@ const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   buttons: { justifyContent: "space-between", marginHorizontal: -spacing.xs },
   skip: { alignItems: "center", justifyContent: "center" },
-  skipLabel: { position: "absolute", fontFamily: fonts.bold, fontSize: 11, lineHeight: 14 },
+  skipLabel: {
+    position: "absolute",
+    fontFamily: fonts.bold,
+    fontSize: 11,
+    lineHeight: 14,
+    paddingTop: 3,
+  },
 });

@@ -8,11 +8,11 @@ import { useTheme } from "@/src/theme/useTheme";
 
 type Props = { overline?: string; title: string; message?: string; children?: ReactNode };
 
-/** A message over the picture, with its buttons. It scrolls when the picture is too small for it. */
+/** A message in place of the picture, with its buttons. It scrolls when the picture is too small for it. */
 export function StageOverlay({ overline, title, message, children }: Props) {
   return (
     <ScrollView
-      style={[StyleSheet.absoluteFill, { backgroundColor: videoColors.scrim }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: videoColors.background }]}
       contentContainerStyle={styles.content}
     >
       <View accessible role="alert" aria-live="polite" style={styles.texts}>

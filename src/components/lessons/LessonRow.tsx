@@ -1,5 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
+import Play from "lucide-react-native/icons/play";
 import {
   StyleSheet,
   useWindowDimensions,
@@ -72,9 +73,14 @@ export function LessonRow(props: Props) {
         artSize={34}
         style={[isNarrow ? styles.narrowThumbnail : styles.thumbnail, isLocked && styles.dimmed]}
       >
+        {isNext && !isLocked && (
+          <View style={[StyleSheet.absoluteFill, styles.play, { backgroundColor: colors.hero }]}>
+            <Icon source={Play} color="onHero" isFilled />
+          </View>
+        )}
         {watchedFraction > 0 && !isComplete && (
-          <View style={[styles.track, { backgroundColor: colors.accentMuted }]}>
-            <View style={{ flex: watchedFraction, backgroundColor: colors.accent }} />
+          <View style={[styles.track, { backgroundColor: colors.surface }]}>
+            <View style={{ flex: watchedFraction, backgroundColor: colors.inTune }} />
           </View>
         )}
       </LessonThumbnail>
@@ -107,6 +113,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
   thumbnail: { width: 92, height: 52 },
   narrowThumbnail: { width: 64, height: 44 },
+  play: { alignItems: "center", justifyContent: "center" },
   dimmed: { opacity: 0.55 },
   track: { position: "absolute", left: 0, right: 0, bottom: 0, height: 5, flexDirection: "row" },
   texts: { flex: 1, gap: 3 },
