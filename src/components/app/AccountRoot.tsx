@@ -1,6 +1,7 @@
 import { hideAsync } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 
+import { useLinkNotice } from "@/src/components/sign-in/useLinkNotice";
 import { ToastHost } from "@/src/components/ui/Toast";
 import { isLinkedAccount } from "@/src/domain/account";
 import { useAccount } from "@/src/hooks/useAccount";
@@ -23,6 +24,7 @@ export function AccountRoot({ children }: Props) {
   useEntitlementCheck();
   useAccountCacheReset();
   useAutomaticSync();
+  useLinkNotice();
 
   useEffect(() => {
     if (!isLoading) void hideAsync();

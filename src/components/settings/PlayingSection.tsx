@@ -28,14 +28,17 @@ export function PlayingSection() {
   const profile = useProfile();
   const saveProfile = useSaveProfile();
   const [isChoosingInstrument, setIsChoosingInstrument] = useState(false);
-  // A held stepper changes faster than the database answers.
-  const settings = saveProfile.isPending ? saveProfile.variables : profile;
+  // Shown until the latest save settles, since a held stepper outpaces the database.
+  const [draft, setDraft] = useState<ProfileSettings | null>(null);
+  const settings = draft ?? profile;
 
   function changeSettings(changes: Partial<ProfileSettings>): void {
-    saveProfile.mutate(
-      { ...settings, ...changes },
-      { onError: () => showToast({ message: "Couldn't save that change. Please try again." }) },
-    );
+    const nextSettings = { ...settings, ...changes };
+    setDraft(nextSettings);
+    saveProfile.mutate(nextSettings, {
+      onError: () => showToast({ message: "Couldn't save that change. Please try again." }),
+      onSettled: () => setDraft(null),
+    });
   }
 
   function changeInstrument(instrument: Instrument): void {

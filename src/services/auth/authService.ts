@@ -13,8 +13,6 @@ import { createAuthMiddleware, isRefusal, type Refusal } from "./authMiddleware"
 import { loadAuthStore, type AuthState, type AuthStorage } from "./authStore";
 import type { ProviderCredential } from "./identityProvider";
 
-export { GUEST_ACCOUNT, type Account } from "@/src/domain/account";
-
 export interface AuthService {
   state: StoreApi<AuthState>;
   continueAsGuest(): Promise<void>;

@@ -1,4 +1,7 @@
+import type { FetchOptions } from "openapi-fetch";
+
 import { getAuthHeaders, sendRequest, type ApiClient } from "@/src/services/api/client";
+import type { paths } from "@/src/services/api/schema";
 import type { RecordingFiles } from "@/src/services/audio/types";
 import type { Clock } from "@/src/services/clock";
 import { runForActiveAccount } from "@/src/storage/activeAccount";
@@ -13,6 +16,8 @@ const PUSH_PAGE_SIZE = 100;
 const PULL_PAGE_SIZE = 200;
 /** A full page of attempts is about 500 kB. */
 const PAGE_TIMEOUT_MS = 60_000;
+
+type PushBody = FetchOptions<paths["/sync"]["post"]>["body"];
 
 export type SyncContext = {
   api: ApiClient;
@@ -48,9 +53,11 @@ async function pushPage(context: SyncContext): Promise<boolean> {
   const batch = await runForActiveAccount(scope, (current) => readPushBatch(current, pageSize));
   if (countChanges(batch.changes) === 0) return false;
 
+  // The schema narrows some strings to enums, and the server checks each record itself.
+  const body = batch.changes as PushBody;
   const headers = getAuthHeaders(token);
   const { corrections, rejected, previousRevision, revision } = await sendRequest(
-    (signal) => api.POST("/sync", { body: batch.changes, headers, signal }),
+    (signal) => api.POST("/sync", { body, headers, signal }),
     PAGE_TIMEOUT_MS,
   );
   await storeResponse(context, corrections, 0, async (transaction) => {
