@@ -131,12 +131,15 @@ synonyms:
   wobble: wobbly, warble, tremble, trembly
   temperature: cold weather, hot weather, bad weather, wet weather, weather affect
   school: high school, middle school, junior high, highschool
+  sharp: sharper
+  flat: flatter
+  thin: thinner
   leak: leaky
   rent: rental
   tired: fatigue, exhausted, knackered, tire out
   endurance: stamina
   nervous: >-
-    nerves, anxious, anxiety, scared, terrified, panic, jitters, afraid, frightened, freak out,
+    nerves, anxious, anxiety, scared, terrified, panic, jitters, afraid, fear, frightened, freak out,
     petrified, dread
   outoftune: out of tune, off pitch, off key, pitchy, not in tune
   intune: in tune, on pitch
@@ -208,15 +211,15 @@ musicWords: >-
   intune, concertpitch, transpose, crook, swab, ligature, headjoint, mute, arpeggio, chromatic,
   jazz, improvise, improv, etude, repertoire, squeak, airy, sharp, flat, sound, blow, crescendo,
   metersign, triplet, syncopation, melody, phrase, phrasing, braces, marching, sousaphone,
-  perform, abrsm, sounding, harness, strap, neckstrap, lever, trigger, tenor, alto, soprano, baritone, cane, semitone, metronome, offbeat, bell, register, chord, interval, triad, minor, leadpipe, footjoint, cork, bpm, microphone, pad, gurgle, dynamics, eighth, sixteenth, minim, piece, stage, buzz,
+  perform, abrsm, breath, air, lung, range, technique, position, finger, thumb, beat, contest, spit, posture, lacquer, quintet, quartet, sounding, harness, strap, neckstrap, lever, trigger, tenor, alto, soprano, baritone, cane, semitone, metronome, offbeat, bell, register, chord, interval, triad, minor, leadpipe, footjoint, cork, bpm, microphone, pad, gurgle, dynamics, eighth, sixteenth, minim, piece, stage, buzz,
   fermata
 
 # Without a music word, one of these marks a question as being about something else.
 offTopicWords: >-
   recipe, bake, pizza, pasta, cake, oven, kitchen, dishes, laundry, bedroom, carpet, toilet,
   bike, bicycle, tyre, engine, driving, laptop, wifi, iphone, printer, xbox, playstation,
-  minecraft, fortnite, roblox, netflix, movie, tv, chess, soccer, basketball, tennis, golf,
-  marathon, gym, swim, diet, calorie, math, maths, algebra, chemistry, physics, biology, history,
+  minecraft, fortnite, roblox, netflix, movie, tv, chess, present, gift, soccer, basketball, tennis, golf,
+  marathon, gym, diet, calorie, math, maths, algebra, chemistry, physics, biology, history,
   geography, essay, poem, joke, translate, spanish, python, javascript, code, bitcoin, crypto,
   invest, tax, mortgage, salary, job, interview, boss, girlfriend, boyfriend, crush, president,
   election, capital, forecast, weather, horoscope, cat, hamster, puppy, garden, shoes,

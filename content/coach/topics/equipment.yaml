@@ -36,7 +36,8 @@ topics:
       shiny, snake, germ, boil mouthpiece, cloth stuck, swab stuck, gone black, turn black, turn
       green, service, pull through, pullthrough, gross inside, rinse, rust, instrument care,
       maintain, fingerprint, after playing do, mouthpiece green, grime, pad saver, clean it, dirty
-      instrument, dirty inside, clean my
+      instrument, dirty inside, clean my, cleaning kit, brasso, good condition, dry it after, inside
+      disgusting
     hints: >-
       care, green, wipe
     asks:
@@ -59,6 +60,18 @@ topics:
       - How do I use the snake brush?
       - How often does it need a service?
       - I borrowed it, how do I kill the germs?
+      - What is the best way to clean it?
+      - Do I need to dry it after I play?
+      - What cleaning kit do I need?
+      - Can I use soap on it?
+      - The inside is disgusting
+      - It has started to smell
+      - How do I disinfect the mouthpiece?
+      - How do I clean the outside?
+      - Can I use Brasso?
+      - How often should a shop clean it?
+      - How do I keep it in good condition?
+      - What maintenance should I do weekly?
 
   - id: water
     title: water and gurgling
@@ -67,7 +80,7 @@ topics:
       water hole, spit inside, spit out, drain, drip, popping, crackle, water in, spitty,
       percolator, puddle, slosh, underwater, liquid, splutter, blub, much spit instrument, rid
       water, rid spit, water tube, water pad, water stuck, spit sound, water sound, pop noise, spit
-      noise, spit mouthpiece, water noise
+      noise, spit mouthpiece, water noise, hear water, fill water, water slide, spit run
     hints: >-
       water, spit, wet, moisture
     asks:
@@ -85,6 +98,16 @@ topics:
       - Why is there so much spit in it?
       - One note goes blub blub
       - There is a clicking, spluttering noise in the tubing
+      - I can hear water but can't find it
+      - How do I empty the water?
+      - Water keeps getting into the keys
+      - It gurgles even after I empty it
+      - Why does it fill with water so fast?
+      - How do I stop the spit bubbling?
+      - There is condensation in the tone holes
+      - Nothing comes out of the water key
+      - It makes a popping sound on some notes
+      - Spit runs down onto my fingers
 
   - id: sticky-keys
     title: sticky keys
@@ -135,6 +158,17 @@ topics:
       - My rotary valves clatter
       - Which oil is best?
       - My third valve grinds
+      - My valves keep jamming
+      - What do I do about a sticky valve?
+      - How much oil should I use?
+      - The valve goes down and stays there
+      - My valves feel rough
+      - I put the valves back and it is blocked
+      - How do I take a valve out?
+      - Why are my valves slow in the morning?
+      - My valves make a metallic noise
+      - How do I lubricate rotary valves?
+      - A valve is completely seized
 
   - id: extra-valve
     title: the extra valve
@@ -162,7 +196,7 @@ topics:
       slide slow, slide scratchy, slide cream, slide lubricate, slide oil, slide stuck, slide drag,
       slide smooth, slide gritty, slide catch, slide spray, hand slide, slide rough, slide grind,
       slide wd40, slide glide, slide stiff, slide noisy, spray bottle, slide lube, slide care, slide
-      clean, slide move smooth, trombotine, slide o mix, slide sticky
+      clean, slide move smooth, trombotine, slide o mix, slide sticky, clean inside slide
     hints: >-
       slide
     asks:
@@ -177,6 +211,10 @@ topics:
       - The slide is noisy and stiff
       - It sticks around sixth position
       - What is the spray bottle for?
+      - How do I make my slide faster?
+      - My slide keeps sticking
+      - How often should I cream the slide?
+      - How do I clean the inside of the slide?
 
   - id: stuck-slide
     title: a stuck tuning slide
@@ -224,7 +262,8 @@ topics:
       mouthpiece smaller, mouthpiece rubber, mouthpiece plastic, mouthpiece came with, ligature
       expensive, headjoint worth, mouthpiece number, mouthpiece highnote, mouthpiece use what,
       mouthpiece get should, mouthpiece beginner, mouthpiece expensive, mouthpiece choose, stock
-      mouthpiece
+      mouthpiece, which mouthpiece sound, mouthpiece improve tone, what mouthpiece sound, mouthpiece
+      give sound
     hints: >-
       mouthpiece, ligature
     asks:
@@ -241,6 +280,14 @@ topics:
       - Hard rubber or plastic?
       - What rim size suits me?
       - Is a gold headjoint worth it?
+      - Which mouthpiece gives a darker sound?
+      - What mouthpiece is best for high notes?
+      - Should I change mouthpiece?
+      - What size mouthpiece do I need?
+      - Will a better mouthpiece improve my tone?
+      - How do I choose between two mouthpieces?
+      - My mouthpiece feels too small
+      - What mouthpiece do you recommend for a brighter sound?
 
   - id: mouthpiece-pressure
     title: mouthpiece pressure
@@ -300,7 +347,8 @@ topics:
       legere, reed medium, reed kind, reed type, reed beginner, reed stronger, reed good, what reed,
       reed ready, reed cane, reed handmade, reed jazz, reed soft, reed hard, reed box, reed choose,
       reed pick, strength should, reed get should, reed switch, reed go up, move up to a 3, move up
-      to a 2, move up to 3, go up a strength, strength get, strength use
+      to a 2, move up to 3, go up a strength, strength get, strength use, which reed sound, what
+      reed highnote, which reed highnote, which reed tone
     hints: >-
       reed
     asks:
@@ -319,6 +367,16 @@ topics:
       - Which reeds are good for jazz?
       - Only two reeds in the box are any good
       - What is the difference between soft and hard reeds?
+      - Should I go up a strength?
+      - How do I know if my reed is too soft?
+      - What reeds do you recommend?
+      - Is a harder reed better?
+      - Which reed gives a darker sound?
+      - What number reed is right for a beginner?
+      - Are synthetic reeds worth it?
+      - Vandoren or Rico?
+      - What reed helps with high notes?
+      - Are strength 3 reeds too much for me?
 
   - id: reed-care
     title: looking after reeds
@@ -352,6 +410,18 @@ topics:
       - A corner broke off my reed
       - I go through a reed a week
       - There is fur growing on my reed
+      - How long does a reed last?
+      - How can I tell my reed is worn out?
+      - Should I rotate reeds?
+      - How do I stop reeds going mouldy?
+      - How long do I soak it?
+      - My reed dries out during rests
+      - Can I clean a reed?
+      - I keep breaking reeds
+      - Is a cracked reed still usable?
+      - How do I prepare a brand new reed?
+      - My reed has turned dark and soft
+      - Do I need a reed case?
 
   - id: reed-adjusting
     title: adjusting reeds
@@ -360,7 +430,7 @@ topics:
       wire, reed open too, reed closed, reed too hard, reed making, reed shave, reed resistant, reed
       stiff, reed opening, reed easier, reed brick, reed hard blow, reed stuffy, reed sandpaper,
       reed trim, blade, reed tool, reed flat, reed sharp, reed too open, reed too closed, reed leak,
-      reed soften, plaque, gouge
+      reed soften, plaque, gouge, learn make reed
     asks:
       - How do I adjust a reed?
       - Can I make a hard reed easier?
@@ -386,7 +456,8 @@ topics:
       what instrument get, good instrument, best instrument, good brand, best brand, own instrument,
       step up, pbone, instrument price, upgrade, instrument expensive, bundy, selmer, buffet,
       jupiter, buy instrument, buy one, buy should which, buy new, buy used, buy first, good
-      beginner instrument, best beginner instrument, student instrument
+      beginner instrument, best beginner instrument, student instrument, look for buy, decent cost,
+      make recommend
     hints: >-
       brand, upgrade, cheap, expensive, price, cost, buy
     asks:
@@ -405,6 +476,14 @@ topics:
       - Is a plastic one any good?
       - Which model should I get my daughter?
       - Should I hire one first?
+      - What is a good instrument for a beginner?
+      - Is it worth getting a better one?
+      - Should I buy new or used?
+      - How much does a decent one cost?
+      - When should I move to a professional model?
+      - What should I look for when buying?
+      - Is my cheap instrument holding me back?
+      - What make do you recommend?
 
   - id: repair
     title: damage and repairs
@@ -415,7 +494,8 @@ topics:
       pad came, crumpled, unsoldered, rattle, superglue, glue, rod, snapped off, came off, ding,
       instrument broke, key broke, instrument crack, fix instrument, pad replace, repad, overhaul,
       pad missing, pad worn, scratch lacquer, shop take, spring came, spring broke, spring loose,
-      spring pop, knocked over, instrument fell, it fell
+      spring pop, knocked over, instrument fell, it fell, cork crumble, cork falling, cork torn,
+      cork worn, key snapped, lacquer peel, key not close, spring come
     hints: >-
       leak, broke, loose
     asks:
@@ -438,6 +518,20 @@ topics:
       - It worked last week and now half the notes don't
       - Can I superglue it?
       - A rod is sticking out
+      - The cork is crumbling
+      - The neck cork is falling apart
+      - A key is loose and floppy
+      - A pad is torn
+      - I bent a key
+      - The water key snapped off
+      - There is a big dent in the bell
+      - I knocked it over and now it sounds wrong
+      - How do I know if it needs repairing?
+      - How much is a repair?
+      - Could it be the instrument and not me?
+      - One key does not close properly
+      - The lacquer is peeling
+      - A spring has come out
 
   - id: cold-weather
     title: playing in the cold or heat

@@ -11,7 +11,7 @@ topics:
       recital, film music, christmas song, piece beginner, song beginner, piece intermediate, piece
       advanced, solo contest pick, what piece, what song, what solo, what book, what music play,
       something new play, piece try, something fun play, sheet music find, duet recommend, pop song,
-      music to play
+      music to play, showpiece, melody learn, jazz standard, melody nice
     hints: >-
       piece, song, solo, book
     asks:
@@ -29,6 +29,15 @@ topics:
       - Any Christmas or film tunes I could try?
       - What should I play for my audition piece?
       - What are the classic works for my instrument?
+      - What is a nice slow melody to learn?
+      - Suggest a piece for me
+      - What should my next solo be?
+      - What are good tunes for a beginner?
+      - I want something fun to play
+      - What is a good showpiece?
+      - Which concerto should I learn first?
+      - What exercise books do you recommend?
+      - Any jazz standards that are easy?
 
   - id: listening
     title: players to listen to
@@ -103,6 +112,10 @@ topics:
       - I need to hear it before I can play it
       - My eyes can't keep up with the music
       - How do people just pick up a part and play it?
+      - How can I improve at reading new music?
+      - I am slow at reading
+      - I panic when given unseen music
+      - What should I look at before sight-reading?
 
   - id: reading-notes
     title: reading music
@@ -167,6 +180,14 @@ topics:
       - I have no sense of rhythm
       - How do I count ties across the bar line?
       - How do I play three against two?
+      - I struggle with rhythms
+      - How do I count dotted notes?
+      - I always get the rhythm wrong
+      - How do I subdivide?
+      - How do I read tricky rhythms?
+      - How long is a crotchet?
+      - I can't get syncopated bars right
+      - How do I improve my counting?
 
   - id: time-signatures
     title: time signatures
@@ -191,7 +212,7 @@ topics:
       faster without, with click, ahead band, hold tempo, keep tempo, after everyone, finish before,
       click track, stay click, tap foot, slow down hard, get ahead, fall behind, too fast keep, am
       late, am early, lag, speed up, speeding up, slowing down, sense time, going too fast, play too
-      fast, behind band, tempo steady, tempo consistent, behind conductor
+      fast, behind band, tempo steady, tempo consistent, behind conductor, fast and fast, lose beat
     hints: >-
       tempo, beat, late, early
     asks:
@@ -209,6 +230,15 @@ topics:
       - Should I tap my foot?
       - I run away with the tempo
       - I get ahead of the backing track
+      - I speed up when it gets easy
+      - I get faster and faster
+      - I can't play in time
+      - I am always late on the beat
+      - How do I stay with the metronome?
+      - My tempo is not steady
+      - How do I improve my sense of pulse?
+      - I lose the beat
+      - I keep getting ahead of everyone
 
   - id: counting-rests
     title: counting rests
@@ -299,6 +329,10 @@ topics:
       - My scales are uneven
       - How do I make scales less dull?
       - How do I play two-octave scales?
+      - How do I learn scales faster?
+      - What is the best way to practise scales?
+      - I keep making mistakes in scales
+      - How many scales should I know?
 
   - id: minor-scales
     title: minor scales
@@ -419,3 +453,9 @@ topics:
       - How do I play with a pianist?
       - How loud should a second part be?
       - The other parts put me off
+      - How do I fit into the section sound?
+      - How do we play in tune together?
+      - Our group does not start together
+      - How do I listen across the band?
+      - How do I balance with the others?
+      - How do I match the person next to me?

@@ -10,7 +10,8 @@ topics:
       shy, playing alone class, hand shake, leg shake, people listen, in public, on stage shake,
       adrenaline, choke, performance nervous, hand wobble, my turn, play class, leg wobble, in
       front, nervous audition, nervous exam, nervous contest, nervous concert, nervous solo,
-      butterflies before
+      butterflies before, freeze up, i freeze, clam up, worse concert, anyone listen, relax stage,
+      nervous perform, play alone nervous
     hints: >-
       audience, stage, worry
     asks:
@@ -27,6 +28,19 @@ topics:
       - I feel sick before concerts
       - I am stressed about my solo
       - I play worse as soon as I press record
+      - I freeze when I have to play alone
+      - I get so anxious before performing
+      - How do I stop shaking during solos?
+      - I am terrified of playing in front of others
+      - My heart pounds when I play for people
+      - I always play worse in concerts than in practice
+      - How do I handle performance anxiety?
+      - I clam up when the conductor asks me to play
+      - My breathing goes when I am nervous
+      - How can I feel more relaxed on stage?
+      - I am dreading my solo
+      - I mess up when anyone is listening
+      - How do I get over my fear of performing?
 
   - id: auditions
     title: auditions
@@ -80,6 +94,12 @@ topics:
       - Our band is going to the area championships
       - How do I get a superior rating?
       - We have an ensemble contest coming up
+      - We have a competition in a month
+      - How do I get ready for a solo contest?
+      - What should we work on before the festival?
+      - How do I peak for contest day?
+      - How can our quintet score higher with the judges?
+      - The regional contest is next week
 
   - id: concert-day
     title: the day of a concert

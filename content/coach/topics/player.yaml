@@ -9,7 +9,8 @@ topics:
       what improve, should do score, exercise do next, where improve, help me improve, worst thing,
       give exercise, what to practise, what should i practise, what do i practise, what shall i
       practise, what can i practise, how can i improve, how do i improve my playing, what now,
-      playing worst, playing weak, worst part my, worst at
+      playing worst, playing weak, worst part my, worst at, priority, useful practise, start today
+      where, what to play, concentrate on, challenge me
     hints: >-
       practise, suggest, recommend, exercise, advice, tip, improve
     asks:
@@ -34,6 +35,16 @@ topics:
       - What would you do in my next session?
       - I am stuck for ideas today
       - Look at my results and tell me what to fix
+      - What should be my priority?
+      - What is the most useful thing to practise now?
+      - Where should I start today?
+      - What is my biggest weakness?
+      - What do you recommend I do next?
+      - What would help me most?
+      - Which area needs work?
+      - Tell me what to play
+      - What should I concentrate on?
+      - Set me a challenge
 
   - id: plan
     title: a practice plan
@@ -97,6 +108,13 @@ topics:
       - Give me a summary of how I am getting on
       - Is my rhythm improving?
       - Am I any good?
+      - Am I getting anywhere?
+      - Is my playing better than before?
+      - How have I been doing lately?
+      - Has my pitch improved?
+      - Are my results trending up?
+      - What does my data say?
+      - Do I sound better than last week?
 
   - id: practice-time
     title: your practice time
@@ -164,6 +182,13 @@ topics:
       - How do I get to 100?
       - What happened in that scale I just recorded?
       - Give me feedback on my recording
+      - What does my latest result tell you?
+      - Why is my pitch score so bad?
+      - My last attempt was poor, why?
+      - How do I get my overall up?
+      - What let me down in that recording?
+      - What was my tone score?
+      - Was my last scale in tune?
 
   - id: note-tuning
     title: the tuning of a note
@@ -173,7 +198,8 @@ topics:
       notename sharp, notename flat, notename outoftune, notename intune, notename intonation,
       notename tuning, notename cent, which note sharp, which note flat, which note outoftune, worst
       note, tendency, notename sag, notename under pitch, notename too high, notename too low,
-      notename pitch, furthest off
+      notename pitch, furthest off, notename is sharp, notename is flat, notename really sharp,
+      notename really flat
     asks:
       - Why is my low D sharp?
       - My high G is always flat
@@ -197,7 +223,9 @@ topics:
       position notename, which valve notename, what valve notename, press notename, which finger
       notename, what finger notename, where notename slide, where is notename, button notename, hold
       down notename, finger notename, notename position, valve for notename, key for notename, how
-      do you do a notename, show notename
+      do you do a notename, show notename, fingering for notename, fingering for high notename,
+      fingering for low notename, fingering high notename, fingering low notename, finger high
+      notename, finger low notename
     asks:
       - How do I play F sharp?
       - What is the fingering for B flat?

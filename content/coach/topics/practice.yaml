@@ -44,6 +44,11 @@ topics:
       - Is three hours too much?
       - Will I lose anything if I miss a couple of days?
       - How long should a seven-year-old play for?
+      - How many minutes should I do each day?
+      - Am I meant to practise daily?
+      - What is the right amount of practice?
+      - How long should each session be?
+      - Is it bad to play every single day?
 
   - id: practice-habit
     title: making practice a habit
@@ -68,6 +73,13 @@ topics:
       - How do I stop skipping days?
       - The case stays shut all week
       - How do I stick with it?
+      - I struggle to practise regularly
+      - How do I fit practice around work?
+      - I only manage weekends
+      - How do I build a routine that lasts?
+      - I have so little time with school and sport
+      - I keep putting it off
+      - How do I get my daughter to practise without a fight?
 
   - id: practice-method
     title: practising well
@@ -116,7 +128,8 @@ topics:
       love, sick of, pointless, unmotivated, dont enjoy, boredom, used to love, make me play, drop
       band, carry on worth, mood, frustrated, discouraged, inspired, motivated, whats the point,
       stop playing want, dont like playing, hate instrument, hate playing, dont like practise, lost
-      passion, demotivated, see the point, no point, why bother
+      passion, demotivated, see the point, no point, why bother, enthusiasm, look forward dont, keep
+      interested, stay interested, no energy
     hints: >-
       fun, hate, enjoy
     asks:
@@ -134,6 +147,18 @@ topics:
       - Is it even worth carrying on?
       - I am not in the mood
       - I am so frustrated with this instrument
+      - I have lost my enthusiasm
+      - I don't look forward to playing
+      - How do I keep myself interested?
+      - I am thinking of quitting
+      - I am bored of my pieces
+      - Practising feels like a punishment
+      - How do I enjoy it again?
+      - I can't make myself care
+      - My child has lost interest
+      - I am burnt out
+      - I have no energy for it lately
+      - Band is not fun any more
 
   - id: plateau
     title: feeling stuck
@@ -142,7 +167,7 @@ topics:
       level, hit wall, stagnate, feel stuck, no improve, going nowhere, not progress, dont improve,
       same standard, get nowhere, stalled, going backward, next level, why not improve, still bad,
       still sound same, same for month, practise still, progress slow, getting worse, not getting
-      better
+      better, dont think improve, stopped progress, sound the same, no better
     asks:
       - I am not getting any better
       - I have hit a plateau
@@ -155,6 +180,14 @@ topics:
       - It feels like I am going backwards
       - How do I get to the next level?
       - Why am I not improving?
+      - I don't think I am improving
+      - I have stopped making progress
+      - I practise every day and sound the same
+      - It has been a year and I am no better
+      - I feel like I am getting worse
+      - Why is my progress so slow?
+      - How do I break through a plateau?
+      - I don't seem to get any better
 
   - id: confidence
     title: confidence
@@ -181,6 +214,11 @@ topics:
       - I bombed my audition
       - I am scared I am letting the section down
       - I will never be good
+      - I feel like I am the worst one
+      - I am ashamed of how I sound
+      - Others are so much better
+      - I lost my confidence after a bad concert
+      - I don't think I am cut out for this
 
   - id: bad-day
     title: bad days
@@ -205,12 +243,13 @@ topics:
     isDominant: true
     keywords: >-
       comeback, havent played, year off, year break, long break, returning, rusty, used to play,
-      pick up again, back into, start again, after year, year ago played, decade, back after, year
-      away, since school, since college, month off, attic, restart, havent touched, back shape, play
-      again, retired, loft, dug out, gap year playing, as a teenager, as a kid played, gave up year,
-      stopped year, been year, took year, took month, picked back, get back, getting back, in school
-      played, hiatus, yrs, out of practise, out of shape, break year, break month, resume, dust off,
-      quit year ago, am coming back, coming back to, coming back after, returning player, returner
+      pick up again, start again, after year, year ago played, decade, year away, since school,
+      since college, month off, attic, restart, havent touched, back shape, play again, retired,
+      loft, dug out, gap year playing, as a teenager, as a kid played, gave up year, stopped year,
+      been year, took year, took month, picked back, in school played, hiatus, yrs, out of practise,
+      out of shape, break year, break month, resume, dust off, quit year ago, am coming back, coming
+      back to, coming back after, returning player, returner, time off, rebuild, lockdown, get back
+      into, getting back into, get back to, am back after, lip back after, back into playing
     asks:
       - I am coming back after twenty years
       - I used to play at school
@@ -225,6 +264,16 @@ topics:
       - I took six months off and lost everything
       - How long until my lip comes back after a gap?
       - I gave up at university and regret it
+      - I am starting again after a long time
+      - I played years ago and want to pick it up
+      - How do I rebuild after time off?
+      - I have not played since I left school
+      - I am back after ten years and sound awful
+      - What should a comeback player do first?
+      - I took the summer off and lost my lip
+      - I stopped during lockdown
+      - Will it come back to me after so long?
+      - I am an adult returning to it
 
   - id: starting-out
     title: starting out
@@ -232,9 +281,9 @@ topics:
       too old, too late, complete beginner, just started, where start, how long take learn, how long
       get good, adult beginner, brand new, first week, hard learn, learn first, age start, new to,
       total beginner, how long until, too young, just got instrument, where begin, newbie, basics,
-      birthday, how soon, beginner tip, beginner advice, just begun, starting out, from scratch, at
-      my age, start age, old start, year old start, long take good, first day, just bought, noob,
-      never played before, never played instrument, is the instrument hard, instrument hard learn,
+      how soon, beginner tip, beginner advice, just begun, starting out, from scratch, at my age,
+      start age, old start, year old start, long take good, first day, just bought, noob, never
+      played before, never played instrument, is the instrument hard, instrument hard learn,
       instrument easy learn, instrument difficult learn, am a beginner what
     hints: >-
       beginner, start
@@ -251,6 +300,11 @@ topics:
       - How soon will I be able to play a tune?
       - What are the basics?
       - Any advice for a newbie?
+      - I have just begun, what should I know?
+      - Is it too late to start at 60?
+      - What do I do in my first month?
+      - How hard is it to learn?
+      - I am new, any advice?
 
   - id: teacher
     title: lessons with a teacher
@@ -258,7 +312,8 @@ topics:
       need teacher, private lesson, teach myself, self taught, find teacher, without teacher, tutor,
       online lesson, afford lesson, get teacher, learn own, lesson worth, take lesson, youtube
       learn, new teacher, just video, often lesson, have lesson, without lesson, no teacher, get
-      lesson, need lesson, good teacher, teacher worth, on my own, by myself learn, change teacher
+      lesson, need lesson, good teacher, teacher worth, by myself learn, change teacher, learn on my
+      own
     hints: >-
       teacher, lesson
     asks:
@@ -313,6 +368,11 @@ topics:
       - How do I muffle it at home?
       - Can I play in a hotel room?
       - I don't want the whole street to hear
+      - How do I practise without making much noise?
+      - I don't want to wake anyone up
+      - The people next door bang on the wall
+      - Is there a way to make it quieter at home?
+      - I share a house and feel bad about the noise
 
   - id: away-practice
     title: practising without the instrument

@@ -23,6 +23,12 @@ topics:
       - How do you get it to make a noise?
       - I can't get the headjoint to sound
       - I can't get the reed to crow
+      - I only get air and no note
+      - I can't produce a tone at all
+      - I blow and it is silent
+      - How do I get my first sound?
+      - My child cannot get any note
+      - Why won't it play?
 
   - id: embouchure
     title: embouchure
@@ -33,7 +39,8 @@ topics:
       teeth, where mouthpiece lip, mouth do, lip cover teeth, far mouth, grin, top lip, bottom lip,
       lower lip, overbite, underbite, lip big, lip tight, lip loose, mouth set, mouth supposed,
       mouth should, chew reed, lip tuck, lip should, jaw position, double lip, mouthpiece mouth,
-      pucker, top teeth
+      pucker, top teeth, mouth right position, roll in, roll out, cover hole much, roll instrument
+      in
     hints: >-
       lip, mouth, jaw, teeth
     asks:
@@ -56,6 +63,21 @@ topics:
       - Does an overbite matter?
       - My lips are too big
       - Should I roll my lips in or out?
+      - Is my mouth in the right position?
+      - How firm should my corners be?
+      - I roll in too much
+      - I cover too much of the hole
+      - How do I stop biting?
+      - How much lip should go over my teeth?
+      - Should I change my embouchure?
+      - My embouchure is too tight
+      - My embouchure is too loose
+      - Where do my top teeth go?
+      - How do I keep my chin pointed?
+      - Where on my lip does it sit?
+      - My jaw moves when I play
+      - How big should my aperture be?
+      - What do I do with my lips?
 
   - id: tone
     title: tone
@@ -71,7 +93,8 @@ topics:
       tone round, tone clean, sound fat, sound flabby, sound muddy, tone mellow, sound pure, tone
       pure, work on tone, tone exercise, tone colour, want sound like, sound hollow, sound raspy,
       sound dead, tone suck, sound suck, sounding like, sounding bad, sounding better, sounding
-      thin, sounding good, tone fuller
+      thin, sounding good, tone fuller, air noise, sound resonant, sound like toy, tone worse, sound
+      like my teacher, more breath than note, extra air
     hints: >-
       tone, sound, sounding
     asks:
@@ -97,6 +120,26 @@ topics:
       - Why does it sound scratchy and rough?
       - I want a sweeter, more focused sound
       - My teacher says my tone is spread
+      - How do I get rid of the air noise in my notes?
+      - I can hear more breath than note
+      - My sound is not very clear
+      - What can I do to sound less like a student?
+      - How do I get a big, open sound?
+      - My tone is too bright
+      - Why is my sound so weak and small?
+      - My tone gets worse as I go up
+      - How do I make my sound more resonant?
+      - It sounds like I have a sock in it
+      - People say my sound is harsh
+      - What exercises help tone?
+      - My sound is fuzzy around the edges
+      - How do I stop the honking?
+      - I sound really nasal and pinched
+      - How do I get a beautiful singing sound?
+      - My tone is uneven from note to note
+      - It sounds like a toy
+      - Why don't I sound like my teacher?
+      - There is a buzz in my tone that I hate
 
   - id: high-notes
     title: high notes
@@ -107,7 +150,7 @@ topics:
       undertone, play lead, scream, top stave, top scale, up there, double notename high, too high
       for me, hit notename, above notename, reach notename, highnote grunt, top out, go high, hit
       high, my range, more range, super notename, screamer, drop to lownote, drop octave, fall
-      octave, out as a lownote
+      octave, out as a lownote, low to high, range exercise, higher thin, up an octave
     hints: >-
       high, range, octave
     asks:
@@ -130,6 +173,24 @@ topics:
       - The first part goes too high for me
       - Notes with the register key won't speak
       - How do I add a few notes to the top?
+      - How do I get from the low octave to the high one?
+      - I can't get anything higher than D
+      - High notes take so much effort
+      - What is the secret to the upper register?
+      - My high notes sound forced
+      - How do I hit the high note in my solo?
+      - The higher I go the thinner it gets
+      - I blow harder but the high notes still don't come
+      - How do I play up an octave?
+      - My range has been stuck at G for months
+      - How can I make the top notes easier?
+      - High notes come out as air
+      - My range is too small for first parts
+      - Any exercises for range?
+      - The upper notes cut out
+      - I can only reach it on a good day
+      - How do I play high without squeezing?
+      - How do I get the notes above high C?
 
   - id: low-notes
     title: low notes
@@ -155,6 +216,18 @@ topics:
       - How do I get a fat sound down there?
       - The bell notes are hard to get out
       - How do I get the really deep ones?
+      - I struggle with the bottom end
+      - The low notes are barely there
+      - How do I get a strong low register?
+      - My lowest notes are just breath
+      - Why do low notes come out an octave too high?
+      - I can't tongue low notes cleanly
+      - How do I get down to low B?
+      - Low notes sound like a fart
+      - How do I go lower than the stave?
+      - The bottom three notes never work
+      - Low notes take ages to speak
+      - Any exercises for the low range?
 
   - id: tuning
     title: playing in tune
@@ -167,7 +240,8 @@ topics:
       soft play, pitch all over, tune my, sound flat, sound sharp, always under, run sharp, run
       flat, keep sharp, keep flat, barrel pull, pitch problem, pitch accuracy, so flat, so sharp,
       tuner use, tuner say, tuner show, with tuner, on the tuner, mouthpiece cork intune, where
-      intune, how far pull, throat tone sharp, throat note sharp
+      intune, how far pull, throat tone sharp, throat note sharp, sharp than, flat than, pitch down
+      bring, pitch up bring, pitch too low, pitch too high, pitch rise, tune before, tuner say cent
     hints: >-
       sharp, flat, pitch, tune, tuner
     asks:
@@ -190,6 +264,24 @@ topics:
       - The tuner never goes green
       - How far out should my tuning slide be?
       - My octaves don't match
+      - Why am I sharper than everyone else?
+      - I am flatter than the rest of the band
+      - I can't get in tune with the piano
+      - The tuner says I am 20 cents sharp
+      - How do I fix being flat?
+      - Do I pull out or push in when I am sharp?
+      - My pitch rises as rehearsal goes on
+      - I am in tune on one note and out on the others
+      - High notes are sharp and low notes are flat
+      - How do I work on intonation?
+      - What makes a note go sharp?
+      - How do I bring the pitch down?
+      - How do I bring the pitch up?
+      - Should I practise with a drone?
+      - I am told I sound out of tune
+      - How do I tune before a concert?
+      - My pitch is too low
+      - Everything is a bit under
 
   - id: tonguing
     title: tonguing
@@ -197,7 +289,7 @@ topics:
       tongue, articulation, staccato play, staccato short, staccato clean, attack, start note clean,
       tongue fast, tongue slow, separate note, start note, thud, beginning note, ta da, repeated
       note, note run together, explode start, short note, delay note, staccato, end note neat,
-      release note, huff, note start, articulation clean, spitty attack
+      release note, huff, note start, articulation clean, spitty attack, syllable, note front
     hints: >-
       staccato, accent, crisp
     asks:
@@ -219,6 +311,21 @@ topics:
       - I huff each note
       - How do I end a note neatly?
       - How do I play accents?
+      - My tongue can't keep up
+      - How do I make my tonguing lighter?
+      - Tongued notes sound slappy
+      - How do I articulate more clearly?
+      - I don't think I use my tongue at all
+      - My notes don't have a clear front
+      - What syllable should I use?
+      - How do I get shorter staccatos?
+      - My tongue gets tired in repeated notes
+      - I can slur it but not tongue it
+      - How do I coordinate tongue and fingers?
+      - The beginnings of my notes are fuzzy
+      - I stop the air between each note
+      - My tonguing is too harsh
+      - How do I start a note without an accent?
 
   - id: double-tonguing
     title: double tonguing
@@ -259,17 +366,28 @@ topics:
       - How do I make a melody flow?
       - Octave slurs won't connect
       - There is a glitch between two notes
+      - My slurs break in the middle
+      - How do I get smoother between notes?
+      - Upward slurs don't speak
+      - Downward slurs are rough
+      - I hear in-between notes when I slur
+      - My lip slurs are slow
+      - What are good flexibility exercises?
+      - How do I play a legato line?
+      - How do I avoid sliding sounds between notes?
+      - My note changes are clunky
 
   - id: cracked-notes
     title: squeaks and cracked notes
     keywords: >-
       squeak, crack note, split note, crack keep, miss note, partial, accuracy, wrong harmonic, chip
-      note, frack, clam, croak, crack notename, crack entry, split entry, overshoot, wrong note
-      come, wrong note finger right, note jump, crack highnote, wrong octave, hit right note,
-      pitching, fluff, splee, aim get notename, note flip, two note at once, same fingering note,
-      note break, random high, accident high, wrong pitch come, hit wrong note, land note, which
-      note come out, jump octave, miss first note, find right note, find starting note, growl start
-      note, growl front, croak start
+      note, frack, croak, crack notename, crack entry, split entry, overshoot, wrong note come,
+      wrong note finger right, note jump, crack highnote, wrong octave, hit right note, pitching,
+      fluff, splee, aim get notename, note flip, two note at once, same fingering note, note break,
+      random high, accident high, wrong pitch come, hit wrong note, land note, which note come out,
+      jump octave, miss first note, find right note, find starting note, growl start note, growl
+      front, croak start, right valve wrong note, jump highnote, entrance crack, overblow, high
+      pitched
     asks:
       - Why do I squeak?
       - My notes keep cracking
@@ -289,6 +407,20 @@ topics:
       - It sounds like a mouse
       - I keep spleeing and cracking my first note
       - The note breaks when I tongue it
+      - How do I get rid of squeaks?
+      - I squeak on certain notes
+      - I squeak when I change notes
+      - My notes split when I attack them
+      - I keep landing on the note above
+      - I miss the first note all the time
+      - How do I stop chipping notes?
+      - I press the right valves and get the wrong note
+      - It jumps to a higher note without warning
+      - Why do my entrances crack?
+      - My accuracy is poor
+      - I keep overblowing
+      - How do I hit the right pitch first time?
+      - It keeps making a high-pitched noise
 
   - id: register-break
     title: crossing the break
@@ -321,7 +453,8 @@ topics:
       move finger, hold properly, hold correct, instrument too big, chair sit, instrument heavy, too
       heavy, instrument angle, instrument grip, holding instrument, how sit, arm worn out, arm
       holding, neckstrap, arm get tired, hand tired, thumb tired, strap tight, strap high, strap
-      adjust, strap neck
+      adjust, strap neck, slump, lean over, unbalanced, too big for me, weight thumb, tilt head,
+      back stiff, finger flat key, back straight
     hints: >-
       hold, stand, weight, thumb, arm, hand, holding, sit, angle, grip, heavy
     asks:
@@ -344,6 +477,20 @@ topics:
       - My bell points at the floor
       - I am too short for it
       - My fingers don't reach the keys
+      - I have to lean over to reach the mouthpiece
+      - My back slumps when I play
+      - How should I sit?
+      - How do I stand when I play?
+      - The instrument feels unbalanced
+      - How do I stop it rolling?
+      - What is the right hand position?
+      - Where should my right thumb be?
+      - My fingers are flat on the keys
+      - My elbows stick out
+      - How high should the music stand be?
+      - It is too big for me
+      - How do I take the weight off my thumb?
+      - I tilt my head to play
 
   - id: half-hole
     title: the half-hole
@@ -362,13 +509,16 @@ topics:
     title: flicking
     isDominant: true
     keywords: >-
-      flick, venting, speaker key
+      flick, venting, speaker key, tap thumb, tap key
     asks:
       - How do I flick?
       - Which keys do I flick?
       - Should I vent or flick?
       - What is the thumb tap for on A, B and C?
       - My teacher says to flick but it is awkward
+      - Which thumb key do I tap for A?
+      - Why does my teacher tap a key at the start of B and C?
+      - When do I use the flick keys?
 
   - id: crook
     title: the crook
@@ -387,7 +537,8 @@ topics:
   - id: hand-position
     title: the hand in the bell
     keywords: >-
-      hand bell, fist bell, hand inside, hand far
+      hand bell, fist bell, hand inside, hand far, hand deep, right hand position, hand pitch, hand
+      out bell
     hints: >-
       right hand
     asks:
@@ -397,6 +548,11 @@ topics:
       - What do I do with the hand that is not on the valves?
       - My teacher says my hand covers the bell too much
       - Should my hand be cupped or flat in the bell?
+      - How deep should my hand be?
+      - What is the correct right hand position?
+      - My hand keeps slipping out of the bell
+      - Does my hand affect the pitch?
+      - Where exactly does my hand sit inside?
 
   - id: hand-stopping
     title: stopped notes
@@ -440,6 +596,13 @@ topics:
       - What are the side keys for?
       - Is there a pattern to the valve combinations?
       - When is the octave key needed?
+      - How do I learn all the fingerings?
+      - Is there a trick fingering for this?
+      - I keep using the wrong fingering
+      - How do I find the positions accurately?
+      - When do I use side B flat or bis?
+      - Where can I get a fingering chart?
+      - My positions are never quite right
 
   - id: warm-up
     title: warming up
@@ -458,6 +621,10 @@ topics:
       - How do I wake up my lips in the morning?
       - Can I skip the warm-up?
       - What is a good way to begin a session?
+      - What should be in my warm-up?
+      - What is a quick warm-up before rehearsal?
+      - Why do I need to warm up?
+      - What are good warm-up exercises?
 
   - id: vibrato
     title: vibrato
@@ -474,6 +641,10 @@ topics:
       - Jaw or diaphragm for vibrato?
       - I sound like a goat when I add vibrato
       - My teacher wants some vib on the long notes
+      - How do I add vibrato?
+      - How fast should vibrato be?
+      - My vibrato is uneven
+      - Where does vibrato come from?
 
   - id: trills
     title: trills and ornaments
@@ -497,7 +668,7 @@ topics:
     keywords: >-
       growl, flutter, glissando, gliss, bend note, scoop, multiphonic, subtone, extended technique,
       slap tongue, beatbox, flutter tongue, pitch bend, rhapsody blue, raspy rock, roll r, dirty
-      sound, slide up note, flz, doit, sound raspy how, gritty sound, bend
+      sound, slide up note, flz, doit, sound raspy how, gritty sound, bend, subtone airy
     asks:
       - How do I flutter tongue?
       - How do I get that raspy growl?
@@ -523,6 +694,9 @@ topics:
       - How many long tones should I do?
       - Give me a long tone exercise
       - How do I make long tones more interesting?
+      - What is the right way to do long tones?
+      - What do long tones improve?
+      - Which notes should I use for long tones?
 
   - id: pitch-drift
     title: notes that sag
@@ -575,7 +749,7 @@ topics:
       stomach, shallow, more puff, chest rise, snatch breath, warm air, breathe in noise, breathe
       better, breathe technique, breathing tip, air stream, airstream, air speed, lung capacity,
       take breath, breathe right, breathe improve, air flow, breathe mouth, full breath, support
-      sound
+      sound, breathe wrong, hard blow should, air weak, air steady
     hints: >-
       breath, breathe, air, support
     asks:
@@ -593,6 +767,18 @@ topics:
       - Should my chest rise?
       - How do I snatch a breath quickly?
       - What does warm air mean?
+      - Am I breathing wrong?
+      - How do I take a deeper breath?
+      - How do I get more air through the instrument?
+      - What is diaphragm breathing?
+      - How do I improve my air support?
+      - I lift my shoulders when I inhale
+      - How do I breathe quickly between phrases?
+      - How do I get better breath control?
+      - How hard should I blow?
+      - My air is weak
+      - How do I keep my air steady?
+      - Does running or swimming help my lungs?
 
   - id: breath-length
     title: running out of air
@@ -604,7 +790,7 @@ topics:
       breathe middle, breath mark, air too fast use, much air use, whole phrase, finish phrase,
       longtone longer, breathe too much, air waste, longer without breathe, without breathing long,
       breath further, breath long melody, too much air, air longer, breath longer, breath last
-      longer
+      longer, save air, breathe wrong place, full length
     hints: >-
       phrase
     asks:
@@ -621,6 +807,17 @@ topics:
       - I am puffed after a few bars
       - I feel full of air but need to breathe
       - How do I hold a note for twenty seconds?
+      - I never have enough air for the phrase
+      - I get out of breath so quickly
+      - How do I play four bars in one breath?
+      - I have to breathe in the wrong places
+      - Where do I put breath marks?
+      - My air is gone after a few seconds
+      - How do I save air?
+      - I can't hold the last note for its full length
+      - How do I sustain notes for longer?
+      - I have no breath left at the end of the piece
+      - I use up my air too fast
 
   - id: circular-breathing
     title: circular breathing
@@ -679,7 +876,9 @@ topics:
       quit, lip stop working, lip fail, after duration cant, after duration lip, after duration
       mouth, face give out, muscle build, mouth muscle, lip tired, mouth tired, lip recover, lip
       give up, lip fried, air escape corner, cant play more duration, only play duration, only last
-      duration, fade duration, cant play longer duration, tired duration, give out duration
+      duration, fade duration, cant play longer duration, tired duration, give out duration, lip
+      worn out, corner collapse, get through concert, get through rehearsal, lip done, recover
+      rehearsal, control mouth lose
     asks:
       - My lips get tired quickly
       - How do I build stamina?
@@ -694,6 +893,21 @@ topics:
       - How do I survive a three-hour gig?
       - My mouth can't hold the seal for long
       - My face is worn out after one page
+      - My lips are worn out after a few songs
+      - My bottom lip gives up quickly
+      - I am fine for ten minutes and then it falls apart
+      - How do I play for longer without tiring?
+      - My mouth muscles are weak
+      - I can't get through the whole concert
+      - My lips are done after the warm-up
+      - My chops are shot
+      - My lips stop buzzing when I am tired
+      - My corners collapse
+      - How do I recover after a heavy rehearsal?
+      - My face gets so tired
+      - I lose control of my mouth late in practice
+      - Air hisses out the side of my mouth when I tire
+      - How can I strengthen my lips?
 
   - id: braces
     title: braces
@@ -710,6 +924,10 @@ topics:
       - The wires on my teeth get in the way
       - Does wax help?
       - I had my braces tightened
+      - How do I adjust to braces?
+      - My range dropped after getting braces
+      - Do lip guards help with braces?
+      - How long until I sound normal with braces?
 
   - id: dynamics
     title: loud and soft playing
@@ -719,7 +937,7 @@ topics:
       cant hear me band, soft note, quiet note, mezzo, blast, quieter, splatty, taper, drown, one
       volume, powerful, hairpin, decrescendo, loud without, soft without, play piano soft, very
       soft, very quiet, very loud, cant be heard, bigger volume, carry hall, cut through, softly,
-      quietly, loudly
+      quietly, loudly, heard over, dynamics range, fade out
     hints: >-
       loud, quiet, soft
     asks:
@@ -738,6 +956,16 @@ topics:
       - How do I get a more powerful sound?
       - How do I come in very softly?
       - What is a hairpin?
+      - How can I be heard over the band?
+      - I can't play loudly without it sounding harsh
+      - How do I play really softly?
+      - My soft notes don't speak
+      - How do I get a bigger dynamic range?
+      - I am too quiet
+      - How do I fade out on a note?
+      - How do I control my volume?
+      - My sound spreads at fortissimo
+      - I need more power
 
   - id: phrasing
     title: playing musically
@@ -745,7 +973,7 @@ topics:
       phrasing, musical, expression, expressive, emotion, robot, mechanical, with feeling, shape
       phrase, more feeling, musicality, lifeless, interpretation, shape melody, sound boring,
       playing boring, tune sing, computer sound, like music, right note dull, musically, soul,
-      emotional, expressively, character
+      emotional, expressively, character, phrase melody, no shape, how phrase
     asks:
       - How do I play more musically?
       - My playing sounds robotic
@@ -756,6 +984,10 @@ topics:
       - How do I make a slow tune sing?
       - I sound like a computer
       - How do I make it sound like music?
+      - How do I play with more expression?
+      - How do I make it less boring to listen to?
+      - How do I phrase a slow melody?
+      - My playing has no shape
 
   - id: fast-passages
     title: fast passages
@@ -768,7 +1000,7 @@ topics:
       finger sloppy, finger stumble, finger mess, too fast for me, finger even, finger move, speed
       improve, get fast, finger exercise, technical passage, tricky passage, hard passage, keep up
       fast, sixteenth keep up, under my finger, run finger, hard run, tricky run, difficult run, a
-      run
+      run, marked tempo, improve technique, fast music
     hints: >-
       fast, speed, finger, run, technique
     asks:
@@ -784,3 +1016,13 @@ topics:
       - My fingers lift too high
       - My hands won't move together
       - How do I clean up a tricky lick?
+      - How do I learn a fast run?
+      - My fingers get tangled up
+      - I can't play it at the marked tempo
+      - How do I make quick notes even?
+      - How do I increase finger speed?
+      - Fast music is a blur
+      - I fall apart when it speeds up
+      - How do I improve my technique?
+      - My fingers are sluggish
+      - Sixteenth notes are too quick for me

@@ -87,7 +87,7 @@ def test_acceptance_question_gets_its_topic(instrument, text, topic_id):
     assert compose(text, instrument).topic_id == topic_id
 
 
-@pytest.mark.parametrize("set_name", ["batch-1", "batch-2", "batch-3", "batch-4"])
+@pytest.mark.parametrize("set_name", ["batch-1", "batch-2", "batch-3", "batch-4", "batch-5"])
 def test_nine_in_ten_questions_of_a_development_set_get_their_topic(set_name):
     rows = load_questions(set_name)
     misses = [row for row in rows if compose(row[1], row[0]).topic_id != row[2]]

@@ -1,16 +1,18 @@
+import asyncio
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from sqlmodel import select
 
 from dev.app import create_dev_app
-from dev.coach import CANNED_REPLY
-from tests.coach.support import create_long_tone_attempt, get_remaining_count, send_message
+from dev.coach import CANNED_REPLY, SwitchableResponder
+from tests.coach.support import compose, create_long_tone_attempt, get_remaining_count, send_message
 from tests.support import get_error
 from windway.accounts.linking import merge_guest
 from windway.catalogue.models import LessonRow
 from windway.coach.models import CoachUsage
 from windway.coach.quota import DAILY_MESSAGE_LIMIT, MAX_CONTEXT_CHANGES
+from windway.coach.responders import ComposerResponder
 
 
 @pytest.fixture
@@ -168,3 +170,10 @@ def test_linking_moves_the_used_quota(client, context, premium_guest, player):
     with context.database.begin() as session:
         merge_guest(session, premium_guest.account_id, player.account_id)
     assert get_remaining_count(client, player) == 49
+
+
+def test_slow_mode_gives_the_composed_reply():
+    responder = SwitchableResponder(ComposerResponder(), slow_delay_sec=0)
+    responder.modes_by_account_id["account"] = "slow"
+    draft = compose("How do I warm up?")
+    assert asyncio.run(responder.write_reply("account", draft)) == draft.answer.text

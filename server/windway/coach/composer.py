@@ -19,7 +19,7 @@ OTHER_INSTRUMENT_TOPIC = "other-instrument"
 THANKS_TOPIC = "thanks"
 MAX_EARLIER_QUESTIONS = 10
 NEARBY_TOPIC_COUNT = 3
-MIN_NEARBY_SCORE = 0.6
+MIN_NEARBY_SCORE = 0.9
 # A runner-up with this share of the best score is answered too.
 MIN_RUNNER_UP_SHARE = 0.85
 

@@ -6,15 +6,21 @@ from pydantic import Field, StringConstraints, model_validator
 from windway.music.exercises import Exercise, ExercisePreset
 from windway.music.types import Instrument, Level, Transposition
 from windway.schemas import ApiModel, Timestamp
-from windway.sync.records import MAX_NOTE_RESULTS, MAX_PITCH_TRACE_VALUES, Cents, RecordId, Score
+from windway.sync.records import (
+    MAX_NOTE_RESULTS,
+    MAX_PITCH_TRACE_VALUES,
+    Cents,
+    NoteStatus,
+    RecordId,
+    Score,
+    SessionType,
+)
 
 MAX_QUESTION_LENGTH = 1000
 MAX_REPLY_LENGTH = 4000
 MAX_SESSIONS = 1000
 MAX_ATTEMPTS = 5
 MAX_MESSAGES = 20
-
-SessionType = Literal["lesson", "scale", "longTone", "etudes", "repertoire", "ensemble", "other"]
 
 
 class CoachSession(ApiModel):
@@ -25,7 +31,7 @@ class CoachSession(ApiModel):
 
 class CoachNoteResult(ApiModel):
     expected_midi: int = Field(ge=0, le=127, description="Sounding pitch.")
-    status: Literal["detected", "wrongPitch", "undetected"]
+    status: NoteStatus
     cents_avg: Cents | None
 
 

@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from statistics import fmean
 from typing import Literal
 
-from windway.coach.schemas import CoachAttempt, CoachContext, SessionType
+from windway.coach.schemas import CoachAttempt, CoachContext
 from windway.coach.spelling import add_octave, spell_scale_note
 from windway.music.instruments import TranspositionRow
 from windway.music.types import Direction
+from windway.sync.records import SessionType
 
 CONTEXT_DAYS = 14
 WEEK_DAYS = 7

@@ -6,8 +6,9 @@ from windway.coach.answers.practice import choose_focus, recommend_practice
 from windway.coach.answers.wording import format_count, join_items, join_sentences
 from windway.coach.language.question import Question
 from windway.coach.player import Player, create_player, shift_exercise
-from windway.coach.schemas import CoachAttempt, SessionType
+from windway.coach.schemas import CoachAttempt
 from windway.coach.summary import CONTEXT_DAYS, get_skill_scores
+from windway.sync.records import SessionType
 
 TYPE_NAMES: dict[SessionType, str] = {
     "lesson": "lessons",

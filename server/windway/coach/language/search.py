@@ -1,5 +1,6 @@
 """Ranks the guide's topics for a question, with BM25 and each topic's keywords."""
 
+import math
 from collections.abc import Iterable
 from dataclasses import dataclass
 
@@ -14,25 +15,30 @@ KEYWORD_WEIGHT = 1.0
 DOMINANT_KEYWORD_WEIGHT = 1.3
 HINT_WEIGHT = 0.3
 # The keyword score of a question that equals one of the topic's asks.
-EXACT_ASK_SCORE = 3.0
-TOPIC_TEXT_WEIGHT = 0.24
-ENTRY_TEXT_WEIGHT = 0.14
+EXACT_ASK_SCORE = 5.0
+TOPIC_TEXT_WEIGHT = 0.32
+ENTRY_TEXT_WEIGHT = 0.12
+# Players ask about some topics far more often. The number of asks stands for that.
+ASK_COUNT_WEIGHT = 0.35
 # The factor for a topic that has no entry for the player's instrument.
 OTHER_INSTRUMENT_WEIGHT = 0.6
 
-MIN_SCORE_WITH_HINT = 0.6
-MIN_SCORE_WITHOUT_HINT = 0.8
-DECISIVE_SCORE = 2.5
+MIN_SCORE_WITH_HINT = 0.65
+MIN_SCORE_WITHOUT_HINT = 1.0
+DECISIVE_SCORE = 2.8
 # Shares of the question's subject terms.
 MAX_SHARE_ABSENT_FROM_GUIDE = 0.4
 MIN_SHARE_IN_TOPIC_WITH_KEYWORD = 0.5
-MIN_SHARE_IN_TOPIC_WITHOUT_KEYWORD = 0.7
+MIN_SHARE_IN_TOPIC_WITHOUT_KEYWORD = 0.6
 
 
 @dataclass(frozen=True)
 class TopicMatch:
     topic: Topic
     score: float
+    """The evidence in the question."""
+    rank_score: float
+    """`score` with a bonus for common topics."""
     has_keyword: bool
     has_hint: bool
 
@@ -90,7 +96,7 @@ class TopicIndex:
             self._score_topic(topic, float(text_score), terms, instrument)
             for topic, text_score in zip(self._topics, text_scores, strict=True)
         ]
-        return sorted(matches, key=lambda match: -match.score)
+        return sorted(matches, key=lambda match: -match.rank_score)
 
     def is_answerable(self, match: TopicMatch, terms: Terms) -> bool:
         """Decide whether `match` fits, or the question is about something else.
@@ -137,9 +143,16 @@ class TopicIndex:
         hint_score = score_keywords(self._hints[topic.id], terms, self._analyzer.stop_terms)
         keyword_weight = DOMINANT_KEYWORD_WEIGHT if topic.is_dominant else KEYWORD_WEIGHT
         score = text_score + max(keyword_weight * keyword_score, HINT_WEIGHT * hint_score)
-        if not topic.is_computed and topic.id not in self._guide.entries[instrument]:
-            score *= OTHER_INSTRUMENT_WEIGHT
-        return TopicMatch(topic, score, has_keyword=keyword_score > 0, has_hint=hint_score > 0)
+        bonus = ASK_COUNT_WEIGHT * math.log(len(topic.asks)) * min(1, score)
+        applies = topic.is_computed or topic.id in self._guide.entries[instrument]
+        weight = 1 if applies else OTHER_INSTRUMENT_WEIGHT
+        return TopicMatch(
+            topic,
+            score=weight * score,
+            rank_score=weight * score + (bonus if applies else 0),
+            has_keyword=keyword_score > 0,
+            has_hint=hint_score > 0,
+        )
 
     def _parse_keywords(self, texts: Iterable[str]) -> list[Keyword]:
         return [Keyword.from_text(text, self._analyzer) for text in texts]
