@@ -1,4 +1,5 @@
-import { z } from "zod";
+// Metro does not tree-shake, and the version 4 entry brings every locale into the bundle.
+import { z } from "zod/v3";
 
 import {
   SESSION_TYPES,
@@ -21,6 +22,8 @@ export type SessionDraft = {
 export type SessionValues = Pick<PracticeSession, keyof SessionDraft>;
 export type SessionErrors = Partial<Record<keyof SessionDraft, string>>;
 
+type FieldErrors = Partial<Record<keyof SessionDraft, string[]>>;
+
 const MINUTES_ERROR = `Enter whole minutes from ${SESSION_LIMITS_MIN.min} to ${SESSION_LIMITS_MIN.max}.`;
 /** With the `u` flag this matches only unpaired surrogates, which UTF-8 cannot encode. */
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
@@ -32,13 +35,12 @@ export function getNoteLength(note: string): number {
 
 const minutesSchema = z
   .string()
-  .normalize("NFKC")
-  .trim()
-  .regex(/^\d+$/, MINUTES_ERROR)
+  .transform((text) => text.normalize("NFKC").trim())
+  .pipe(z.string().regex(/^\d+$/, MINUTES_ERROR))
   .transform(Number)
   .pipe(
     z
-      .number(MINUTES_ERROR)
+      .number({ message: MINUTES_ERROR })
       .min(SESSION_LIMITS_MIN.min, MINUTES_ERROR)
       .max(SESSION_LIMITS_MIN.max, MINUTES_ERROR),
   );
@@ -51,14 +53,15 @@ const noteSchema = z
   )
   .transform((note) => note.trim().replace(LONE_SURROGATES, "\uFFFD"));
 
-function createSchema(latestDate: LocalDate): z.ZodType<SessionValues> {
+function createSchema(latestDate: LocalDate): z.ZodType<SessionValues, z.ZodTypeDef, unknown> {
   return z.object({
-    date: z.iso
+    date: z
+      .string()
       .date("Choose a date.")
       .refine((date) => date <= latestDate, "Choose today or an earlier day.")
       .refine((date) => date >= EARLIEST_DATE, "Choose a more recent day."),
     minutes: minutesSchema,
-    type: z.enum(SESSION_TYPES, "Choose what you practised."),
+    type: z.enum(SESSION_TYPES, { message: "Choose what you practised." }),
     note: noteSchema,
   });
 }
@@ -81,7 +84,7 @@ export function parseDraft(
 ): { values: SessionValues | null; errors: SessionErrors } {
   const result = createSchema(latestDate).safeParse(draft);
   if (result.success) return { values: result.data, errors: {} };
-  const { date, minutes, type, note } = z.flattenError(result.error).fieldErrors;
+  const { date, minutes, type, note } = result.error.formErrors.fieldErrors as FieldErrors;
   return {
     values: null,
     errors: { date: date?.[0], minutes: minutes?.[0], type: type?.[0], note: note?.[0] },
