@@ -1,4 +1,12 @@
-import { getButton, getRadio, getText, openTab, setDevMode, startAsGuest } from "./support/app";
+import {
+  getButton,
+  getRadio,
+  getText,
+  openTab,
+  runDevAction,
+  setDevMode,
+  startAsGuest,
+} from "./support/app";
 import {
   openShortScale,
   recordToResult,
@@ -62,6 +70,16 @@ test("scale result", async ({ page }) => {
   await getButton(page, "Done").click();
   await getButton(page, "Back").click();
   await captureScreen(page, "practice");
+});
+
+test("past results", async ({ page }) => {
+  await startAsGuest(page, { instrument: "Clarinet" });
+  await runDevAction(page, "Load sample history");
+  await openTab(page, "Practice");
+  await getButton(page, /scale, scored/)
+    .first()
+    .click();
+  await captureScreen(page, "result-past");
 });
 
 test("long tone result", async ({ page }) => {

@@ -24,8 +24,8 @@ const TEMPO_STEP_BPM = 2;
 
 const MODE_OPTIONS: Option<ScaleMode>[] = [
   { value: "major", label: "Major" },
-  { value: "naturalMinor", label: "Natural min.", spokenLabel: "Natural minor" },
-  { value: "harmonicMinor", label: "Harmonic min.", spokenLabel: "Harmonic minor" },
+  { value: "naturalMinor", label: "Minor", spokenLabel: "Natural minor" },
+  { value: "harmonicMinor", label: "Harmonic", spokenLabel: "Harmonic minor" },
   { value: "chromatic", label: "Chromatic" },
 ];
 const OCTAVE_OPTIONS: Option<OctaveCount>[] = [

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { describePhrase, type Phrase } from "@/src/domain/music/phrase";
 
-import { layoutPhrase } from "./layoutPhrase";
+import { getSharedLayout } from "./layoutPhrase";
 import { NoteCursor, type CursorStore } from "./NoteCursor";
 import { StaffSystem } from "./StaffSystem";
 import type { SystemLayout } from "./types";
@@ -33,7 +33,7 @@ export const Notation = memo(function Notation(props: Props) {
   const { phrase, maxScale, noteColors, cursor, onCursorSystemChange, renderSystem } = props;
   const [width, setWidth] = useState(0);
   const layout = useMemo(
-    () => (width > 0 ? layoutPhrase(phrase, width, maxScale) : null),
+    () => (width > 0 ? getSharedLayout(phrase, width, maxScale) : null),
     [phrase, width, maxScale],
   );
   // With `renderSystem` the notes are controls, which an image role would hide from screen readers.

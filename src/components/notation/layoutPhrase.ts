@@ -20,3 +20,12 @@ export function layoutPhrase(
 ): PhraseLayout {
   return loadEngraver().engravePhrase(phrase, width, maxScale);
 }
+
+let latest: { key: string; layout: PhraseLayout } | undefined;
+
+/** Reuses the latest layout, since the Scale, Recording and Result screens draw the same one in turn. */
+export function getSharedLayout(phrase: Phrase, width: number, maxScale?: number): PhraseLayout {
+  const key = JSON.stringify([phrase, width, maxScale]);
+  if (latest?.key !== key) latest = { key, layout: layoutPhrase(phrase, width, maxScale) };
+  return latest.layout;
+}

@@ -90,5 +90,5 @@ export function ExerciseTile({ title, exercise, onPress }: Props) {
 const styles = StyleSheet.create({
   column: { flex: 1 },
   art: { height: 92, marginTop: spacing.lg },
-  texts: { gap: 2, padding: spacing.lg, paddingTop: spacing.sm },
+  texts: { gap: 2, padding: spacing.lg, paddingTop: spacing.sm, paddingRight: spacing.xs },
 });

@@ -52,7 +52,7 @@ export function PracticeScreen() {
       )}
       {isLocked && (
         <Banner
-          message="Read and listen for free. Premium scores your playing."
+          message="Premium scores your playing."
           action={{ label: "See Premium", onPress: () => navigation.navigate("Paywall") }}
         />
       )}
