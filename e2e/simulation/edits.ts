@@ -1,5 +1,5 @@
 import type { Lesson } from "@/src/domain/lessons/lesson";
-import type { ProfileSettings } from "@/src/domain/records";
+import type { PracticeSession, ProfileSettings } from "@/src/domain/records";
 import { deleteAttempt, listRecentAttempts, saveAttempt } from "@/src/storage/attempts";
 import type { AccountScope } from "@/src/storage/database";
 import {
@@ -30,7 +30,7 @@ const LESSON_IDS = ["trumpet-first-notes", "trumpet-lip-slurs"];
 export const getProfileValue = ({ dailyTargetMin }: ProfileSettings): string =>
   String(dailyTargetMin);
 
-async function pickManualSession({ scope, random }: EditContext) {
+async function pickManualSession({ scope, random }: EditContext): Promise<PracticeSession | null> {
   const { sessions } = await readSnapshot(scope);
   const candidates = sessions.filter((row) => row.source === "manual" && !row.deletedAt);
   return candidates.length > 0 ? random.pick(candidates) : null;

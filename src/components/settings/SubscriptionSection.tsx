@@ -28,7 +28,7 @@ function describeSubscription({ status, expiresAt }: Premium): { title: string; 
     case "unverified":
       return { title: "Premium is paused", subtitle: "Go online to confirm your subscription" };
     case "free":
-      return { title: "Free plan", subtitle: "Unlock every lesson, scoring and the coach" };
+      return { title: "Free plan", subtitle: "See what Premium unlocks" };
   }
 }
 

@@ -24,7 +24,7 @@ export function getSyncStatus({ state, summary, isOnline, now }: Inputs): SyncSt
   const { pendingCount, rejectedCount, lastSyncedAt } = summary;
   const detail =
     pendingCount > 0
-      ? `${formatCount(pendingCount, "change")} waiting, safe on this phone`
+      ? `${formatCount(pendingCount, "change")} waiting on this phone`
       : formatLastSync(lastSyncedAt, now);
 
   if (!isOnline) return { kind: "offline", title: "Offline", detail };

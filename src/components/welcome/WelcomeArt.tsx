@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { InstrumentArt } from "@/src/components/ui/InstrumentArt";
 import { StaffLines } from "@/src/components/ui/StaffLines";
@@ -13,7 +13,12 @@ const INSTRUMENT_POSITIONS = [
   { instrument: "trumpet", size: 104, position: { left: "66%", top: 0 } },
 ] as const;
 
+/** In a shorter window, the art would push the sign-in buttons out of view. */
+const MIN_WINDOW_HEIGHT = 640;
+
 export function WelcomeArt() {
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale < MIN_WINDOW_HEIGHT) return <View style={styles.frame} />;
   return (
     <View style={styles.frame}>
       <View style={styles.art}>

@@ -12,7 +12,7 @@ function describeStatus({ isOnline = true, ...values }) {
 test.each([
   [{}, "Up to date: Synced just now"],
   [{ isOnline: false, lastSyncedAt: "2027-03-10T10:00:00.000Z" }, "Offline: Synced 2 hours ago"],
-  [{ phase: "failed", pendingCount: 2 }, "Couldn't sync: 2 changes waiting, safe on this phone"],
+  [{ phase: "failed", pendingCount: 2 }, "Couldn't sync: 2 changes waiting on this phone"],
   [{ phase: "syncing", remainingCount: 800 }, "Syncing…: 800 changes still to fetch"],
   [
     { rejectedCount: 1 },
