@@ -38,7 +38,8 @@ export async function loadSampleHistory(
     completed: true,
     completedUpdatedAt: syncState.updatedAt,
   }));
-  const addSyncState = <Row>(rows: Row[]) => rows.map((row) => ({ ...row, ...syncState }));
+  const addSyncState = <Row>(rows: Row[]): (Row & typeof syncState)[] =>
+    rows.map((row) => ({ ...row, ...syncState }));
 
   await runInTransaction(scope, async ({ database }) => {
     await database.insert(sessions).values(addSyncState(records.sessions)).onConflictDoNothing();

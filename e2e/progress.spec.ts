@@ -138,6 +138,17 @@ test("the picker changes the exercise of the score trend", async ({ page }) => {
   await expect(getChart(page, /^Scores for Long tone on G4\. 6 takes/)).toBeVisible();
 });
 
+test("the chosen exercise stays when the phone is rotated", async ({ page }) => {
+  await openSampleProgress(page);
+  await getButton(page, /^Choose an exercise/).click();
+  await getRadio(page, /^Long tone on G4/).click();
+  const chart = getChart(page, /^Scores for Long tone on G4/);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect.poll(async () => (await chart.boundingBox())?.width).toBeGreaterThan(700);
+});
+
 test("a note that is consistently off opens a long tone on it", async ({ page }) => {
   await openSampleProgress(page);
 

@@ -56,7 +56,7 @@ export function ChartFrame(props: Props) {
       onResponderMove={selectTouched}
       // The touch turned out to be the start of a scroll.
       onResponderTerminate={() => onSelect(null)}
-      style={[styles.frame, { height }]}
+      style={{ height }}
     >
       <View aria-hidden style={styles.layer}>
         {width > 0 && children(width)}
@@ -77,7 +77,6 @@ export function ChartFrame(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { userSelect: "none" },
   // Without pointer events on the children, locationX is relative to the frame.
   layer: { flex: 1, pointerEvents: "none" },
   tooltipTrack: { position: "absolute", top: 0, left: 0, right: 0, flexDirection: "row" },

@@ -19,7 +19,7 @@ const PLOT = { top: 28, bottom: 134 };
 const LABEL_BASELINE = 152;
 const DAYS_PER_WEEK = 7;
 const WEEKDAY_LABELS = { pattern: "EEE", width: 1 };
-const DATE_LABELS = { pattern: "d MMM", width: 64 };
+const DATE_LABELS = { pattern: "d MMM", width: 72 };
 export const TARGET_DASHES = "3 4";
 
 /** `days` ends today. */

@@ -6,6 +6,7 @@ import { Banner } from "@/src/components/ui/Banner";
 import { Button } from "@/src/components/ui/Button";
 import { NavigationHeader } from "@/src/components/ui/NavigationHeader";
 import { Screen } from "@/src/components/ui/Screen";
+import { Text } from "@/src/components/ui/Text";
 import { showToast } from "@/src/components/ui/Toast";
 import {
   createDraft,
@@ -72,6 +73,11 @@ export function SessionForm({ session, isDeleted = false }: Props) {
               variant="error"
               message="Couldn't save. What you entered is still here, so try again."
             />
+          )}
+          {isSubmitted && !values && (
+            <Text variant="smallBold" color="danger" align="center">
+              Not saved yet. Check the fields above.
+            </Text>
           )}
           <Button label="Save" isLoading={save.isPending} onPress={submitDraft} />
         </>

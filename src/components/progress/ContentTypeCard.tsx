@@ -21,7 +21,7 @@ export function ContentTypeCard({ types }: Props) {
     backgroundColor: colors[SESSION_TYPE_STYLES[type].color],
   });
   return (
-    <Card>
+    <Card style={styles.card}>
       <Text role="heading" variant="overline" color="textMuted">
         What you practised
       </Text>
@@ -46,6 +46,7 @@ export function ContentTypeCard({ types }: Props) {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   bar: { flexDirection: "row", gap: 3, height: 14, borderRadius: radii.pill, overflow: "hidden" },
   segment: { minWidth: 4 },
   legend: { gap: spacing.xs + 2 },

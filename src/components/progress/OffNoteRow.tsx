@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/src/components/ui/Icon";
+import { Row } from "@/src/components/ui/Row";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { formatDeviation, getDirection } from "@/src/domain/feedback/intonation";
@@ -13,10 +14,10 @@ import { useProfile } from "@/src/hooks/useProfile";
 import { spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
-type Props = { note: OffNote };
+type Props = { note: OffNote; hasDivider: boolean };
 
 /** Opens a long tone on the note. */
-export function OffNoteRow({ note: { name, meanCents, fix } }: Props) {
+export function OffNoteRow({ note: { name, meanCents, fix }, hasDivider }: Props) {
   const { colors } = useTheme();
   const { transposition } = useProfile();
   const openExercise = useOpenExercise();
@@ -25,22 +26,21 @@ export function OffNoteRow({ note: { name, meanCents, fix } }: Props) {
     <Touchable
       aria-label={`${formatSpokenNoteName(name)}, ${deviation}. ${fix ?? ""} Play a long tone`}
       onPress={() => openExercise({ ...createDefaultLongTone(transposition), note: name })}
-      style={[styles.row, { borderColor: colors.border }]}
+      style={[styles.row, hasDivider && styles.divided, { borderColor: colors.border }]}
     >
-      <Text variant="bodyBold">
-        {formatNoteName(name)}
-        {"  "}
-        <Text variant="bodyBold" color={getDirection(meanCents)}>
+      <Row gap="sm">
+        <Text variant="bodyBold">{formatNoteName(name)}</Text>
+        <Text variant="bodyBold" color={getDirection(meanCents)} style={styles.shrinking}>
           {deviation}
         </Text>
-      </Text>
+      </Row>
       {fix && (
         <Text variant="small" color="textMuted">
           {fix}
         </Text>
       )}
       <View style={styles.link}>
-        <Text variant="smallBold" color="accent" style={styles.linkText}>
+        <Text variant="smallBold" color="accent" style={styles.shrinking}>
           Play a long tone on {formatNoteName(name)}
         </Text>
         <Icon source={ChevronRight} color="accent" size={16} />
@@ -50,7 +50,8 @@ export function OffNoteRow({ note: { name, meanCents, fix } }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingTop: spacing.md, borderTopWidth: 1 },
+  row: { gap: 2 },
+  divided: { paddingTop: spacing.md, borderTopWidth: 1 },
   link: { flexDirection: "row", alignItems: "center", marginTop: 2 },
-  linkText: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });

@@ -57,5 +57,5 @@ export function PracticeTimeCard({ days }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
+  card: { flexGrow: 1, gap: spacing.xs },
 });

@@ -6,6 +6,7 @@ import type { IntonationMap } from "@/src/domain/progress/intonationMap";
 import type { PeriodReport } from "@/src/domain/progress/periodReport";
 import { spacing } from "@/src/theme/tokens";
 
+import { Columns } from "./Columns";
 import { ContentTypeCard } from "./ContentTypeCard";
 import { IntonationCard } from "./IntonationCard";
 import { NoScoresCard } from "./NoScoresCard";
@@ -31,8 +32,10 @@ export function ProgressCharts({ report, intonationMap, dayCount, onDayCountChan
         value={dayCount}
         onChange={onDayCountChange}
       />
-      <PracticeTimeCard days={days} />
-      {types.length > 0 && <ContentTypeCard types={types} />}
+      <Columns>
+        <PracticeTimeCard days={days} />
+        {types.length > 0 && <ContentTypeCard types={types} />}
+      </Columns>
       {trends.length > 0 ? (
         <ScoreTrendCard trends={trends} />
       ) : (

@@ -15,7 +15,7 @@ import { useIntonationMap, usePeriodReport } from "@/src/hooks/useProgress";
 import { useSessionDays } from "@/src/hooks/useSessions";
 
 import { ProgressCharts } from "./ProgressCharts";
-import { ProgressLayout } from "./ProgressLayout";
+import { SessionList } from "./SessionList";
 
 export function ProgressScreen() {
   const navigation = useNavigation();
@@ -77,8 +77,8 @@ export function ProgressScreen() {
         </TitleHeader>
       }
     >
-      <ProgressLayout
-        charts={
+      <SessionList
+        header={
           <ProgressCharts
             report={report.data}
             intonationMap={intonationMap.data}

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { FlatList, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { Banner } from "@/src/components/ui/Banner";
 import { Row } from "@/src/components/ui/Row";
+import { getContentStyle } from "@/src/components/ui/Screen";
 import { Skeleton } from "@/src/components/ui/Skeleton";
 import { Text } from "@/src/components/ui/Text";
 import { useSessionDays } from "@/src/hooks/useSessions";
@@ -17,15 +18,15 @@ const WINDOW_SCREEN_COUNT = 7;
 
 type Props = {
   /** Scrolls with the list, above its heading. */
-  header?: ReactNode;
-  contentStyle?: StyleProp<ViewStyle>;
+  header: ReactNode;
 };
 
-export function SessionList({ header, contentStyle }: Props) {
+export function SessionList({ header }: Props) {
   const today = useToday();
-  const { data, hasNextPage, isFetchNextPageError, fetchNextPage } = useSessionDays();
-  // Cancelling a refetch that is under way would keep the loaded pages stale.
-  const loadNextPage = () => void fetchNextPage({ cancelRefetch: false });
+  const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = useSessionDays();
+  // A fetch of the next page would cancel a running refetch, and leave the loaded pages stale.
+  const canLoadNextPage = hasNextPage && !isFetching && !isFetchNextPageError;
+  const loadNextPage = () => void fetchNextPage();
   return (
     <FlatList
       data={data}
@@ -34,8 +35,8 @@ export function SessionList({ header, contentStyle }: Props) {
       initialNumToRender={BATCH_DAY_COUNT}
       maxToRenderPerBatch={BATCH_DAY_COUNT}
       windowSize={WINDOW_SCREEN_COUNT}
-      onEndReached={hasNextPage && !isFetchNextPageError ? loadNextPage : undefined}
-      contentContainerStyle={contentStyle}
+      onEndReached={canLoadNextPage ? loadNextPage : undefined}
+      contentContainerStyle={getContentStyle(true)}
       ListHeaderComponent={
         <>
           {header}

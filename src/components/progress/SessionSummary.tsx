@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radii.pill,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingRight: spacing.xs },
 });

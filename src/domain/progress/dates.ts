@@ -1,13 +1,13 @@
-import { addDays } from "date-fns/addDays";
+import { millisecondsInDay } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
 import type { LocalDate, Timestamp } from "@/src/domain/records";
 import { getLocalDate } from "@/src/domain/time";
 
-/** Adds calendar days, which are not always 24 hours long. */
+/** Adds calendar days. A date without a time parses as UTC, where every day has 24 hours. */
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return getLocalDate(addDays(parseISO(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Returns the first date of the period of `dayCount` days that ends on `lastDate`. */

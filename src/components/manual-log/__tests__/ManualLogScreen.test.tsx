@@ -1,7 +1,6 @@
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { sql } from "drizzle-orm";
-import { Platform } from "react-native";
+import { NativeModules, Platform } from "react-native";
 
 import { getLocalDate } from "@/src/domain/time";
 import { listSessionPage } from "@/src/storage/sessionLog";
@@ -9,15 +8,15 @@ import { deleteSession, insertSession } from "@/src/storage/sessions";
 import { buildSession, NOW } from "@/src/testing/fixtures";
 import { pressControl, renderApp } from "@/src/testing/renderApp";
 
-import { NativeDatePicker } from "../NativeDatePicker";
-
-// Android's dialog is a native module, which Jest cannot load.
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: jest.requireActual("@react-native-community/datetimepicker/src/datetimepicker.ios")
-    .default,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
+// On Android the library requires its native modules as it loads.
+const openAndroidDialog = jest.fn();
+Object.assign(NativeModules, {
+  RNCDatePicker: { open: openAndroidDialog },
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
+const { NativeDatePicker } = jest.requireActual("../NativeDatePicker");
 
 async function openSessionForm() {
   const scope = await renderApp({
@@ -44,10 +43,10 @@ async function pickDate(date: Date): Promise<Date> {
     fireEvent(picker, "change", { nativeEvent: { timestamp: date.getTime() } });
     return new Date(picker.props.maximumDate);
   }
+  const result = { action: "dateSetAction", timestamp: date.getTime(), utcOffset: 0 };
+  openAndroidDialog.mockResolvedValue(result);
   await pressControl("button", /^Date, /);
-  const [options] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall!;
-  act(() => options.onValueChange!({ nativeEvent: { timestamp: 0, utcOffset: 0 } }, date));
-  return options.maximumDate!;
+  return new Date(openAndroidDialog.mock.lastCall[0].maximumDate);
 }
 
 test("the native picker moves a session to an earlier date, and offers no later one", async () => {
