@@ -90,5 +90,11 @@ export function ExerciseTile({ title, exercise, onPress }: Props) {
 const styles = StyleSheet.create({
   column: { flex: 1 },
   art: { height: 92, marginTop: spacing.lg },
-  texts: { gap: 2, padding: spacing.lg, paddingTop: spacing.sm, paddingRight: spacing.xs },
+  texts: {
+    gap: 2,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
 });

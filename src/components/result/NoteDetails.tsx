@@ -66,7 +66,7 @@ export function NoteDetails({ note, noteCount, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   details: {
-    marginVertical: spacing.xs,
+    marginBottom: spacing.md,
     padding: spacing.md,
     paddingTop: 0,
     borderRadius: radii.control,

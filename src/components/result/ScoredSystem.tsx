@@ -95,7 +95,7 @@ export function ScoredSystem({ system, staff, notes, selectedIndex, onSelect }: 
 }
 
 const styles = StyleSheet.create({
-  system: { paddingBottom: spacing.xs },
+  system: { paddingBottom: spacing.xs, marginBottom: spacing.sm },
   highlight: {
     position: "absolute",
     top: 0,

@@ -18,6 +18,7 @@ export function createExpoMicrophone(): Microphone {
     },
 
     async start(onBuffer) {
+      // eslint-disable-next-line import/namespace -- The rule cannot see a native module's classes.
       const stream = new AudioModule.AudioStream({
         sampleRate: REQUESTED_SAMPLE_RATE,
         channels: 1,
