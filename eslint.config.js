@@ -22,7 +22,7 @@ const LAYER_ZONES = [
 ];
 
 const BROWSER_GLOBALS = ["window", "document", "navigator", "localStorage", "location", "__DEV__"];
-const METHODS_MISSING_FROM_HERMES = ["toSorted", "toReversed", "toSpliced", "groupBy"];
+const METHODS_MISSING_FROM_HERMES = ["toSorted", "toReversed", "toSpliced"];
 
 module.exports = defineConfig([
   {
@@ -60,6 +60,8 @@ module.exports = defineConfig([
       "no-restricted-properties": [
         "error",
         ...METHODS_MISSING_FROM_HERMES.map((property) => ({ property })),
+        { object: "Object", property: "groupBy" },
+        { object: "Map", property: "groupBy" },
       ],
     },
   },

@@ -1,0 +1,5 @@
+appId: app.windway
+---
+- tapOn: "Practice"
+- tapOn: "Scale.*C major.*"
+- tapOn: "Record"
