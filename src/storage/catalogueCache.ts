@@ -4,6 +4,7 @@ import type { Instrument } from "@/src/domain/music/instruments";
 import type { Database } from "./database";
 import { defineStoredValue, getDeviceScope, type StoredValue } from "./storedValues";
 
+/** `lessons` is in curriculum order, as the server sends it. */
 export type CachedCatalogue = { etag: string | null; lessons: Lesson[] };
 
 function defineCatalogueValue(instrument: Instrument): StoredValue<CachedCatalogue> {

@@ -49,4 +49,6 @@ export const sizes = {
   wideWidth: 1100,
   /** From this window width, screens place their parts side by side. */
   wideBreakpoint: 700,
+  /** Below this window width, screens shrink or drop their decoration. */
+  narrowBreakpoint: 380,
 } as const;

@@ -36,6 +36,10 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.wideBreakpoint;
 }
 
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < sizes.narrowBreakpoint;
+}
+
 /** True when the system's text size calls for a row to become a column. */
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;

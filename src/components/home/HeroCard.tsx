@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/src/components/ui/Card";
 import { InstrumentArt } from "@/src/components/ui/InstrumentArt";
 import { StaffLines } from "@/src/components/ui/StaffLines";
 import { Text } from "@/src/components/ui/Text";
 import { useProfile } from "@/src/hooks/useProfile";
-import { spacing } from "@/src/theme/tokens";
-import { useHasLargeText, useIsWide, useTheme } from "@/src/theme/useTheme";
+import { sizes, spacing } from "@/src/theme/tokens";
+import { useHasLargeText, useIsNarrow, useTheme } from "@/src/theme/useTheme";
 
 export const HERO_MIN_HEIGHT = 232;
 
@@ -25,7 +25,9 @@ export function HeroCard({ overline, title, subtitle, children, ...cardProps }: 
   const { colors } = useTheme();
   const { instrument } = useProfile();
   const hasLargeText = useHasLargeText();
-  const artSize = useIsWide() ? 132 : 88;
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= sizes.wideBreakpoint;
+  const phoneArtSize = useIsNarrow() ? 64 : 88;
   return (
     <Card {...cardProps} background="hero" style={styles.card}>
       <View style={styles.top}>
@@ -43,13 +45,13 @@ export function HeroCard({ overline, title, subtitle, children, ...cardProps }: 
         {!hasLargeText && (
           <InstrumentArt
             instrument={instrument}
-            size={artSize}
+            size={isTablet ? 168 : phoneArtSize}
             color={colors.onHero}
             style={styles.art}
           />
         )}
       </View>
-      <View style={styles.motif}>
+      <View style={[styles.motif, isTablet && styles.tabletMotif]}>
         <StaffLines color={colors.onHero} opacity={0.28} style={styles.lines} />
       </View>
       {children}
@@ -58,10 +60,11 @@ export function HeroCard({ overline, title, subtitle, children, ...cardProps }: 
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: HERO_MIN_HEIGHT, padding: spacing.gutter, gap: 0 },
+  card: { minHeight: HERO_MIN_HEIGHT, padding: spacing.gutter, gap: 0 },
   top: { flexDirection: "row", gap: spacing.sm },
   texts: { flex: 1, gap: 6 },
   art: { opacity: 0.88, marginTop: -spacing.xs, marginRight: -spacing.xs },
   motif: { flexGrow: 1, minHeight: 44, marginHorizontal: -spacing.gutter },
-  lines: { bottom: 0, height: "100%", maxHeight: 110 },
+  tabletMotif: { minHeight: 88 },
+  lines: { top: 0, bottom: 0 },
 });

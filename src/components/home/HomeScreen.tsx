@@ -15,13 +15,13 @@ import { LastScoreCard } from "./LastScoreCard";
 import { NextLessonSection } from "./NextLessonSection";
 import { PremiumBanner } from "./PremiumBanner";
 import { TodayCard } from "./TodayCard";
+import { UpcomingLessons } from "./UpcomingLessons";
 
 export function HomeScreen() {
   const navigation = useNavigation();
   const { instrument, level } = useProfile();
   const greeting = useGreeting();
   const isWide = useIsWide();
-  const columnStyle = [styles.column, isWide && styles.wideColumn];
   return (
     <Screen isWide>
       <View style={styles.header}>
@@ -34,23 +34,24 @@ export function HomeScreen() {
           />
         </TitleHeader>
       </View>
-      <View style={[styles.column, isWide && styles.columns]}>
-        <View style={columnStyle}>
-          <NextLessonSection />
-        </View>
-        <View style={columnStyle}>
+      <NextLessonSection />
+      <View style={[styles.cards, isWide && styles.cardRow]}>
+        <View style={isWide && styles.cardColumn}>
           <LastScoreCard />
+        </View>
+        <View style={isWide && styles.cardColumn}>
           <TodayCard />
         </View>
       </View>
       <PremiumBanner />
+      {isWide && <UpcomingLessons />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   header: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
-  columns: { flexDirection: "row" },
-  column: { gap: spacing.md },
-  wideColumn: { flex: 1 },
+  cards: { gap: spacing.md },
+  cardRow: { flexDirection: "row" },
+  cardColumn: { flex: 1 },
 });

@@ -27,7 +27,7 @@ function FirstScoreCard() {
   const navigation = useNavigation();
   const { isPremium } = usePremium();
   return (
-    <Card onPress={() => navigation.navigate(isPremium ? "Scale" : "Paywall")}>
+    <Card style={styles.card} onPress={() => navigation.navigate(isPremium ? "Scale" : "Paywall")}>
       <Row gap="lg">
         <IconBadge icon={AudioLines} size={56} />
         <View style={styles.texts}>
@@ -59,7 +59,10 @@ export function LastScoreCard() {
   const { headline, finding } = buildGoal(attempt);
   const hasImproved = previousAttempt !== null && attempt.overall > previousAttempt.overall;
   return (
-    <Card onPress={() => navigation.navigate("Result", { attemptId: attempt.id })}>
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate("Result", { attemptId: attempt.id })}
+    >
       <Row gap="lg">
         <ProgressRing fraction={attempt.overall / MAX_SCORE} size={72} strokeWidth={7}>
           <Text variant="headline" maxFontSizeMultiplier={1.1}>
@@ -98,6 +101,7 @@ export function LastScoreCard() {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: "center" },
   texts: { flex: 1, gap: 2 },
   goal: { padding: spacing.md, borderRadius: radii.small },
 });

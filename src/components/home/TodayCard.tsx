@@ -38,6 +38,7 @@ export function TodayCard() {
     <Card
       aria-label={spokenSummary.join(", ")}
       onPress={() => navigation.navigate("Tabs", { screen: "Progress" })}
+      style={styles.card}
     >
       <Row isSpread>
         <View style={styles.shrink}>
@@ -85,6 +86,7 @@ export function TodayCard() {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: "space-between" },
   shrink: { flexShrink: 1 },
   minutes: { lineHeight: 30 },
   week: { flexDirection: "row", justifyContent: "space-between", marginBottom: -spacing.xs },

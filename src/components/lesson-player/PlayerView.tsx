@@ -35,27 +35,19 @@ export function PlayerView({ lessons, lesson, progress, onOpenLesson }: Props) {
   const isFullScreen = layout === "fullScreen";
   const isSplit = layout === "split";
   const shared = { lesson, followingLesson: findFollowingLesson(lessons, lesson), onOpenLesson };
-  const stageStyles = {
-    stacked: { paddingTop: insets.top },
-    split: {
-      flex: 3,
-      paddingTop: insets.top,
-      paddingLeft: insets.left,
-      paddingBottom: insets.bottom,
-    },
-    fullScreen: styles.fill,
-  };
+  const frame = { backgroundColor: colors.hero, paddingTop: isFullScreen ? 0 : insets.top };
+  const splitStage = { flex: 3, paddingLeft: insets.left, paddingBottom: insets.bottom };
   const detailsPadding = {
-    paddingTop: spacing.gutter + (isSplit ? insets.top : 0),
+    paddingTop: spacing.gutter,
     paddingRight: spacing.gutter + insets.right,
     paddingBottom: spacing.gutter + insets.bottom,
     paddingLeft: spacing.gutter,
   };
 
   return (
-    <View style={[styles.fill, isSplit && styles.split, { backgroundColor: colors.background }]}>
-      {isFocused && layout === "stacked" && <StatusBar style="light" />}
-      <View style={[stageStyles[layout], { backgroundColor: colors.hero }]}>
+    <View style={[styles.fill, isSplit && styles.split, frame]}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={[isSplit && splitStage, isFullScreen && styles.fill]}>
         {!isFullScreen && (
           <View style={styles.header}>
             <NavigationHeader title={formatLessonPosition(lessons, lesson)} color="onHero" />
@@ -68,7 +60,10 @@ export function PlayerView({ lessons, lesson, progress, onOpenLesson }: Props) {
         />
       </View>
       {!isFullScreen && (
-        <ScrollView style={styles.details} contentContainerStyle={detailsPadding}>
+        <ScrollView
+          style={[styles.details, { backgroundColor: colors.background }]}
+          contentContainerStyle={detailsPadding}
+        >
           <LessonDetails {...shared} progress={progress} />
         </ScrollView>
       )}

@@ -10,12 +10,13 @@ import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { getInstrument, type Instrument } from "@/src/domain/music/instruments";
 import { radii, spacing } from "@/src/theme/tokens";
-import { useTheme } from "@/src/theme/useTheme";
+import { useIsNarrow, useTheme } from "@/src/theme/useTheme";
 
 type Props = { instrument: Instrument; onChange: (instrument: Instrument) => void };
 
 export function InstrumentSwitcher({ instrument, onChange }: Props) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const [isOpen, setIsOpen] = useState(false);
   const { name } = getInstrument(instrument);
 
@@ -29,9 +30,9 @@ export function InstrumentSwitcher({ instrument, onChange }: Props) {
       <Touchable
         aria-label={`${name}, switch instrument`}
         onPress={() => setIsOpen(true)}
-        style={[styles.pill, { backgroundColor: colors.accentSoft }]}
+        style={[styles.pill, isNarrow && styles.narrowPill, { backgroundColor: colors.accentSoft }]}
       >
-        <InstrumentArt instrument={instrument} size={22} color={colors.accent} />
+        {!isNarrow && <InstrumentArt instrument={instrument} size={22} color={colors.accent} />}
         <Text variant="smallBold" color="onAccentSoft">
           {name}
         </Text>
@@ -55,4 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
+  narrowPill: { gap: 0, paddingLeft: 10, paddingRight: spacing.xs },
 });

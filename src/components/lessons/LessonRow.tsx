@@ -1,13 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
 import Play from "lucide-react-native/icons/play";
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Badge } from "@/src/components/ui/Badge";
 import { Icon } from "@/src/components/ui/Icon";
@@ -19,11 +13,9 @@ import { getLessonStatus, type Lesson } from "@/src/domain/lessons/lesson";
 import type { LessonProgress } from "@/src/domain/records";
 import { formatPlaybackTime } from "@/src/domain/time";
 import { radii, spacing } from "@/src/theme/tokens";
-import { useHasLargeText, useTheme } from "@/src/theme/useTheme";
+import { useHasLargeText, useIsNarrow, useTheme } from "@/src/theme/useTheme";
 
 import { LessonThumbnail } from "./LessonThumbnail";
-
-const NARROW_WINDOW_WIDTH = 360;
 
 type Props = {
   lesson: Lesson;
@@ -48,7 +40,7 @@ export function LessonRow(props: Props) {
   const { lesson, progress, access, isNext, context, hasDescription, onPress, style } = props;
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH || hasLargeText;
+  const isNarrow = useIsNarrow() || hasLargeText;
   const status = getLessonStatus(lesson, progress);
   const isComplete = status === "complete";
   const isLocked = access === "locked";
@@ -71,7 +63,7 @@ export function LessonRow(props: Props) {
       <LessonThumbnail
         lesson={lesson}
         artSize={34}
-        style={[isNarrow ? styles.narrowThumbnail : styles.thumbnail, isLocked && styles.dimmed]}
+        style={isNarrow ? styles.narrowThumbnail : styles.thumbnail}
       >
         {isNext && !isLocked && (
           <View style={[StyleSheet.absoluteFill, styles.play, { backgroundColor: colors.hero }]}>
@@ -112,9 +104,8 @@ export function LessonRow(props: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
   thumbnail: { width: 92, height: 52 },
-  narrowThumbnail: { width: 64, height: 44 },
+  narrowThumbnail: { width: 72, height: 44 },
   play: { alignItems: "center", justifyContent: "center" },
-  dimmed: { opacity: 0.55 },
   track: { position: "absolute", left: 0, right: 0, bottom: 0, height: 5, flexDirection: "row" },
   texts: { flex: 1, gap: 3 },
   details: { flexWrap: "wrap", rowGap: spacing.xs },

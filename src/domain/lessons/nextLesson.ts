@@ -17,16 +17,31 @@ function findEarliest(lessons: readonly Lesson[]): Lesson | null {
   );
 }
 
+function listUnfinished(
+  lessons: readonly Lesson[],
+  level: Level,
+  progress: ProgressByLessonId,
+): Lesson[] {
+  const levels = LEVELS.slice(LEVELS.indexOf(level));
+  return lessons.filter((lesson) => levels.includes(lesson.level) && !isComplete(lesson, progress));
+}
+
 /** Returns the first unfinished lesson of `level`, or else of the levels above it. */
 export function findNextLesson(
   lessons: readonly Lesson[],
   level: Level,
   progress: ProgressByLessonId,
 ): Lesson | null {
-  const levels = LEVELS.slice(LEVELS.indexOf(level));
-  return findEarliest(
-    lessons.filter((lesson) => levels.includes(lesson.level) && !isComplete(lesson, progress)),
-  );
+  return findEarliest(listUnfinished(lessons, level, progress));
+}
+
+/** Returns the unfinished lessons that come after the next one, in order. */
+export function listUpcomingLessons(
+  lessons: readonly Lesson[],
+  level: Level,
+  progress: ProgressByLessonId,
+): Lesson[] {
+  return listUnfinished(lessons, level, progress).sort(compareLessons).slice(1);
 }
 
 /** Returns the lesson after `current`, complete or not. The next level follows a level's last. */

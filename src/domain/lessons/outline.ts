@@ -2,7 +2,6 @@ import type { Level } from "@/src/domain/music/instruments";
 
 import {
   CATEGORIES,
-  compareLessons,
   getResumePositionSec,
   isComplete,
   type Category,
@@ -21,12 +20,13 @@ export type LevelOutline = {
   remainingSec: number;
 };
 
+/** `lessons` is in curriculum order, as the server sends it. */
 export function buildLevelOutline(
   lessons: readonly Lesson[],
   level: Level,
   progress: ProgressByLessonId,
 ): LevelOutline {
-  const levelLessons = lessons.filter((lesson) => lesson.level === level).sort(compareLessons);
+  const levelLessons = lessons.filter((lesson) => lesson.level === level);
   const unfinished = levelLessons.filter((lesson) => !isComplete(lesson, progress));
   const sections = CATEGORIES.map((category) => {
     const sectionLessons = levelLessons.filter((lesson) => lesson.category === category);

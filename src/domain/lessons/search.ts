@@ -1,4 +1,4 @@
-import { compareLessons, type Lesson } from "./lesson";
+import type { Lesson } from "./lesson";
 
 export const MAX_QUERY_LENGTH = 80;
 
@@ -34,7 +34,7 @@ function getTermPattern(term: string): string {
 }
 
 export function buildSearchIndex(lessons: readonly Lesson[]): SearchIndex {
-  return [...lessons].sort(compareLessons).map((lesson) => {
+  return lessons.map((lesson) => {
     const { title, level, category, description, practiceSteps } = lesson;
     const text = [title, level, category, description, ...practiceSteps].join(" ");
     return { lesson, title: normalizeText(title), text: normalizeText(text) };
@@ -43,7 +43,7 @@ export function buildSearchIndex(lessons: readonly Lesson[]): SearchIndex {
 
 /**
  * Returns the lessons that contain every term of `query`. Matches in the title come first, then
- * matches of the whole phrase, then the rest, each in curriculum order.
+ * matches of the whole phrase, then the rest, each in the order of `index`.
  */
 export function searchLessons(index: SearchIndex, query: string): Lesson[] {
   const phrase = normalizeText(query).trimEnd();

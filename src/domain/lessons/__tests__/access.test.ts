@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { INSTRUMENTS } from "@/src/domain/music/instruments";
 import { buildLesson } from "@/src/testing/lessonFixtures";

@@ -1,10 +1,15 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { LEVELS } from "@/src/domain/music/instruments";
 import { buildCourse, completeLessons } from "@/src/testing/lessonFixtures";
 
 import { isLessonLocked } from "../access";
-import { findFollowingLesson, findNextLesson, recommendLesson } from "../nextLesson";
+import {
+  findFollowingLesson,
+  findNextLesson,
+  listUpcomingLessons,
+  recommendLesson,
+} from "../nextLesson";
 
 const COURSE = buildCourse();
 const IDS = COURSE.map(({ id }) => id);
@@ -40,6 +45,11 @@ describe("findNextLesson", () => {
       }),
     );
   });
+});
+
+test("upcoming lessons leave out the next one and the complete ones", () => {
+  const lessons = listUpcomingLessons(COURSE, "intermediate", completeLessons(IDS.slice(5, 8)));
+  expect(lessons.map(({ id }) => id)).toEqual(["intermediate-2", "advanced-3"]);
 });
 
 describe("findFollowingLesson", () => {

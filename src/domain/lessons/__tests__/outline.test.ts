@@ -11,8 +11,8 @@ import { buildLevelOutline } from "../outline";
 test("a level's sections are in category order, each in lesson order, without empty ones", () => {
   const lessons = [
     buildLesson({ id: "piece", category: "repertoire", order: 1 }),
-    buildLesson({ id: "second", order: 10 }),
     buildLesson({ id: "first", order: 2 }),
+    buildLesson({ id: "second", order: 10 }),
     buildLesson({ id: "other-level", level: "advanced" }),
   ];
   const { sections } = buildLevelOutline(lessons, "beginner", new Map());

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildLesson } from "@/src/testing/lessonFixtures";
 
@@ -6,9 +6,9 @@ import { buildSearchIndex, searchLessons } from "../search";
 
 const INDEX = buildSearchIndex([
   buildLesson({ id: "dvorak", title: "Dvořák's Largo", level: "advanced", category: "repertoire" }),
-  buildLesson({ id: "b-flat", title: "The B♭ major scale", order: 4 }),
   buildLesson({ id: "low-note", title: "Low notes", order: 2, description: "Start on B♭3." }),
   buildLesson({ id: "b-natural", title: "Tuning B", order: 3, description: "It often goes flat." }),
+  buildLesson({ id: "b-flat", title: "The B♭ major scale", order: 4 }),
   buildLesson({ id: "f-sharp", title: "Long tones", order: 5, practiceSteps: ["Hold F♯4."] }),
 ]);
 
