@@ -2,10 +2,14 @@ import "@/scripts/registerSqlImports";
 
 import { expect, test } from "@playwright/test";
 
+import { closeSqlJsConnections } from "@/src/testing/sqlJsConnection";
+
 import { getProfileValue, PROFILE_ID } from "./simulation/edits";
 import { runSchedule } from "./simulation/schedule";
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 25);
+
+test.afterEach(closeSqlJsConnections);
 
 for (let seed = 1; seed <= SCHEDULE_COUNT; seed++) {
   test(`three devices converge with nothing lost or duplicated, seed ${seed}`, async () => {
