@@ -4,13 +4,18 @@ import { getExerciseId, type Exercise } from "@/src/domain/music/exercise";
 import { getTransposition, type Transposition } from "@/src/domain/music/instruments";
 import { buildPerformancePlan } from "@/src/domain/music/performancePlan";
 import {
+  MAX_SCORE,
+  SUSTAIN_BAND_CENTS,
+  TRACE_VALUES_PER_SEC,
+} from "@/src/domain/scoring/constants";
+import {
   combineScores,
   createNoteResult,
   roundCents,
   scoreNotePitch,
   scoreNoteRhythm,
 } from "@/src/domain/scoring/scores";
-import { getMean } from "@/src/domain/scoring/statistics";
+import { getMean } from "@/src/domain/statistics";
 import type { NewAttempt } from "@/src/storage/attempts";
 
 export type SamplePlayer = {
@@ -21,8 +26,6 @@ export type SamplePlayer = {
   getRandom: () => number;
 };
 
-const TRACE_VALUES_PER_SEC = 10;
-const SUSTAIN_TOLERANCE_CENTS = 20;
 /** The fraction of a long tone after which its pitch sags. */
 const SAG_START_FRACTION = 0.6;
 
@@ -78,7 +81,7 @@ export function buildSampleAttempt(
     }),
   );
   const rhythm = pitchTrace
-    ? getMean(pitchTrace.map((cents) => (Math.abs(cents) <= SUSTAIN_TOLERANCE_CENTS ? 100 : 0)))
+    ? getMean(pitchTrace.map((cents) => (Math.abs(cents) <= SUSTAIN_BAND_CENTS ? MAX_SCORE : 0)))
     : getMean(noteResults.map(scoreNoteRhythm));
   const performance = {
     ...combineScores({ pitch: getMean(noteResults.map(scoreNotePitch)), rhythm, tone }),

@@ -7,7 +7,7 @@ import {
   type FollowerState,
 } from "@/src/domain/drills/solfegeFollower";
 import type { SolfegeQuestion } from "@/src/domain/drills/types";
-import { SEMITONES_PER_OCTAVE } from "@/src/domain/music/notes";
+import { SEMITONES_PER_OCTAVE } from "@/src/domain/music/pitch";
 import { useTunerState } from "@/src/services/audio/tuner";
 
 import { useProfile } from "./useProfile";

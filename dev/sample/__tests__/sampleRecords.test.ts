@@ -1,5 +1,5 @@
 import { TRANSPOSITIONS } from "@/src/domain/music/instruments";
-import { getMean } from "@/src/domain/scoring/statistics";
+import { getMean } from "@/src/domain/statistics";
 import { NOW, TRUMPET_PROFILE } from "@/src/testing/fixtures";
 
 import { buildSampleRecords } from "../sampleRecords";

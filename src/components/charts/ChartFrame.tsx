@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";
-import { clampValue } from "@/src/domain/scoring/statistics";
+import { clampValue } from "@/src/domain/statistics";
 import { radii, spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 

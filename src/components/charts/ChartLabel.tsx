@@ -1,6 +1,6 @@
 import { Text as SvgText } from "react-native-svg";
 
-import { clampValue } from "@/src/domain/scoring/statistics";
+import { clampValue } from "@/src/domain/statistics";
 import type { ColorName } from "@/src/theme/palette";
 import { fonts, typography } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";

@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Line, Rect } from "react-native-svg";
@@ -17,7 +18,6 @@ import { useChartSelection } from "./useChartSelection";
 const HEIGHT = 156;
 const PLOT = { top: 28, bottom: 134 };
 const LABEL_BASELINE = 152;
-const DAYS_PER_WEEK = 7;
 const WEEKDAY_LABELS = { pattern: "EEE", width: 1 };
 const DATE_LABELS = { pattern: "d MMM", width: 72 };
 export const TARGET_DASHES = "3 4";
@@ -31,7 +31,7 @@ export function MinutesChart({ days, targetMin }: Props) {
   const growth = useAnimatedFraction(1);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }));
   const today = days[days.length - 1].date;
-  const labels = days.length <= DAYS_PER_WEEK ? WEEKDAY_LABELS : DATE_LABELS;
+  const labels = days.length <= daysInWeek ? WEEKDAY_LABELS : DATE_LABELS;
 
   function renderChart(width: number) {
     const plot = { ...PLOT, width };

@@ -1,7 +1,7 @@
 import { scaleLinear } from "d3-scale";
 import { area, line } from "d3-shape";
 
-import { clampValue } from "@/src/domain/scoring/statistics";
+import { clampValue } from "@/src/domain/statistics";
 
 /** The rectangle that holds a chart's marks. Its left edge is at 0. */
 export type Plot = { width: number; top: number; bottom: number };

@@ -15,13 +15,12 @@ import { Text } from "@/src/components/ui/Text";
 import { buildGoal } from "@/src/domain/feedback/goal";
 import { formatScoreChange } from "@/src/domain/home/phrases";
 import { formatExerciseTitle } from "@/src/domain/music/exercise";
+import { MAX_SCORE } from "@/src/domain/scoring/constants";
 import { usePremium } from "@/src/hooks/useEntitlement";
 import { useLastScore } from "@/src/hooks/useHomeSummary";
 import { useServices } from "@/src/hooks/useServices";
 import { radii, spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
-
-const MAX_SCORE = 100;
 
 function FirstScoreCard() {
   const navigation = useNavigation();

@@ -3,6 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
 import { Row } from "@/src/components/ui/Row";
 import { Text } from "@/src/components/ui/Text";
+import { clampValue } from "@/src/domain/statistics";
 import { formatPlaybackTime } from "@/src/domain/time";
 import { radii, sizes } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
@@ -33,7 +34,7 @@ export function Scrubber({ positionSec, durationSec, onSeek }: Props) {
 
   function getTouchSec({ nativeEvent }: GestureResponderEvent): number {
     const fraction = (nativeEvent.pageX - originPageX.current) / width;
-    return Math.min(1, Math.max(0, fraction)) * durationSec;
+    return clampValue(fraction, 0, 1) * durationSec;
   }
 
   function startDrag(event: GestureResponderEvent): void {

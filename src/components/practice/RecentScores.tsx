@@ -7,6 +7,7 @@ import { ListRow } from "@/src/components/ui/ListRow";
 import { ProgressRing } from "@/src/components/ui/ProgressRing";
 import { Text } from "@/src/components/ui/Text";
 import { formatExerciseSettings, formatExerciseTitle } from "@/src/domain/music/exercise";
+import { MAX_SCORE } from "@/src/domain/scoring/constants";
 import { useRecentAttempts } from "@/src/hooks/useAttempts";
 import { spacing } from "@/src/theme/tokens";
 
@@ -30,7 +31,7 @@ export function RecentScores() {
             subtitle={`${format(recordedAt, "d MMM")} · ${exercise.kind === "scale" ? `${exercise.tempo} BPM` : formatExerciseSettings(exercise)}`}
             aria-label={`${formatExerciseTitle(exercise)}, scored ${overall} on ${format(recordedAt, "d MMMM")}`}
             leading={
-              <ProgressRing fraction={overall / 100} size={42} strokeWidth={4}>
+              <ProgressRing fraction={overall / MAX_SCORE} size={42} strokeWidth={4}>
                 <Text variant="smallBold" allowFontScaling={false}>
                   {overall}
                 </Text>

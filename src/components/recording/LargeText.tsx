@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View, type TextStyle } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";
+import { clampValue } from "@/src/domain/statistics";
 
 const FONT_SIZE_PER_WINDOW_HEIGHT = 0.135;
 const FONT_SIZE_LIMITS = { min: 60, max: 168 };
@@ -16,9 +17,10 @@ type Props = { text: string; superscript?: string; subscript?: string; spokenLab
 /** Type that reads from a music stand. It is sized by the window, not by the system's text size. */
 export function LargeText({ text, superscript, subscript, spokenLabel }: Props) {
   const { height } = useWindowDimensions();
-  const fontSize = Math.min(
+  const fontSize = clampValue(
+    height * FONT_SIZE_PER_WINDOW_HEIGHT,
+    FONT_SIZE_LIMITS.min,
     FONT_SIZE_LIMITS.max,
-    Math.max(FONT_SIZE_LIMITS.min, height * FONT_SIZE_PER_WINDOW_HEIGHT),
   );
   const textProps = { variant: "display", color: "onHero", allowFontScaling: false } as const;
   const scriptSize = getTextSize(fontSize * SCRIPT_RATIO);

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { Row } from "@/src/components/ui/Row";
 import { Text } from "@/src/components/ui/Text";
 import { classifyCents, IN_TUNE_CENTS } from "@/src/domain/feedback/intonation";
+import { clampValue } from "@/src/domain/statistics";
 import { radii, spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
@@ -46,9 +47,7 @@ export function Needle({ cents }: Props) {
   useEffect(() => {
     opacity.set(withTiming(cents === null ? 0 : 1, { duration: EASE_MS }));
     if (cents === null) return;
-    position.set(
-      withTiming(Math.max(-LIMIT_CENTS, Math.min(LIMIT_CENTS, cents)), { duration: EASE_MS }),
-    );
+    position.set(withTiming(clampValue(cents, -LIMIT_CENTS, LIMIT_CENTS), { duration: EASE_MS }));
   }, [cents, opacity, position]);
   const motionStyle = useAnimatedStyle(() => ({
     opacity: opacity.get(),

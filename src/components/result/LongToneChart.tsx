@@ -3,17 +3,15 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/src/components/ui/Card";
 import { Row } from "@/src/components/ui/Row";
 import { Text } from "@/src/components/ui/Text";
-import { SUSTAIN_BAND_CENTS } from "@/src/domain/feedback/intonation";
 import type { NoteFeedback } from "@/src/domain/feedback/noteFeedback";
 import { formatNoteName } from "@/src/domain/music/notes";
+import { SUSTAIN_BAND_CENTS, TRACE_VALUES_PER_SEC } from "@/src/domain/scoring/constants";
 import { spacing, typography } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
 import { formatPitchResult, formatSteadiness, VERDICT_COLORS } from "./noteLabels";
 import { PitchTrace } from "./PitchTrace";
 import { Statistic } from "./Statistic";
-
-const VALUES_PER_SEC = 10;
 
 const LIMIT_CENTS = 50;
 const CHART_HEIGHT = 150;
@@ -28,8 +26,8 @@ type Props = { note: NoteFeedback; pitchTrace: (number | null)[]; targetSec: num
 
 export function LongToneChart({ note, pitchTrace, targetSec }: Props) {
   const { colors } = useTheme();
-  const heardSec = pitchTrace.filter((cents) => cents !== null).length / VALUES_PER_SEC;
-  const length = Math.max(pitchTrace.length, targetSec * VALUES_PER_SEC);
+  const heardSec = pitchTrace.filter((cents) => cents !== null).length / TRACE_VALUES_PER_SEC;
+  const length = Math.max(pitchTrace.length, targetSec * TRACE_VALUES_PER_SEC);
   return (
     <Card>
       <Row isSpread>
@@ -67,7 +65,7 @@ export function LongToneChart({ note, pitchTrace, targetSec }: Props) {
           </View>
         </Row>
         <Text variant="caption" color="textMuted" align="right">
-          {Math.floor(length / VALUES_PER_SEC)} s
+          {Math.floor(length / TRACE_VALUES_PER_SEC)} s
         </Text>
       </View>
       <Row isSpread style={[styles.statistics, { borderColor: colors.border }]}>

@@ -8,6 +8,7 @@ import { ProgressRing } from "@/src/components/ui/ProgressRing";
 import { Row } from "@/src/components/ui/Row";
 import { Text } from "@/src/components/ui/Text";
 import { getSubScoreLabel, SUB_SCORES } from "@/src/domain/feedback/goal";
+import { MAX_SCORE } from "@/src/domain/scoring/constants";
 import type { AttemptResult } from "@/src/hooks/useAttempts";
 import { radii, spacing } from "@/src/theme/tokens";
 import { useHasLargeText, useTheme } from "@/src/theme/useTheme";
@@ -46,7 +47,11 @@ export function ScoreCard({ attempt, previousScore, previousBestScore, isNew }: 
           aria-label={`Overall score ${overall}, ${change.spoken}`}
           style={styles.ring}
         >
-          <ProgressRing fraction={overall / 100} size={RING_SIZE} strokeWidth={RING_STROKE_WIDTH}>
+          <ProgressRing
+            fraction={overall / MAX_SCORE}
+            size={RING_SIZE}
+            strokeWidth={RING_STROKE_WIDTH}
+          >
             <CountUp value={overall} isAnimated={isNew} />
             <Text
               variant="captionBold"
@@ -73,7 +78,7 @@ export function ScoreCard({ attempt, previousScore, previousBestScore, isNew }: 
                   <Text>{label}</Text>
                   <Text variant="strong">{attempt[subScore]}</Text>
                 </Row>
-                <ProgressBar fraction={attempt[subScore] / 100} />
+                <ProgressBar fraction={attempt[subScore] / MAX_SCORE} />
               </View>
             );
           })}

@@ -9,7 +9,7 @@ import { Text } from "@/src/components/ui/Text";
 import { IN_TUNE_CENTS } from "@/src/domain/feedback/intonation";
 import { buildTunerTrace, createReading, formatReading } from "@/src/domain/feedback/liveReading";
 import { formatNoteName, getNoteName } from "@/src/domain/music/notes";
-import { convertMidiToHz } from "@/src/domain/scoring/pitch";
+import { convertMidiToHz } from "@/src/domain/music/pitch";
 import { TUNER_HISTORY_LENGTH, useTunerState } from "@/src/services/audio/tuner";
 import { spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";

@@ -3,6 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { clampValue } from "@/src/domain/statistics";
 import { spacing } from "@/src/theme/tokens";
 
 import { Card } from "./Card";
@@ -28,7 +29,7 @@ export function Stepper({ label, value, limits, step = 1, unit, valueText, onCha
   const [heldStep, setHeldStep] = useState(0);
 
   function changeBy(amount: number): void {
-    const nextValue = Math.min(limits.max, Math.max(limits.min, value + amount));
+    const nextValue = clampValue(value + amount, limits.min, limits.max);
     if (nextValue === value) setHeldStep(0);
     else onChange(nextValue);
   }

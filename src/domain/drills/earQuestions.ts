@@ -1,7 +1,7 @@
 import { range } from "d3-array";
 
 import { getTransposition, type Level } from "@/src/domain/music/instruments";
-import { SEMITONES_PER_OCTAVE } from "@/src/domain/music/notes";
+import { CENTS_PER_SEMITONE, SEMITONES_PER_OCTAVE } from "@/src/domain/music/pitch";
 import type { Tone } from "@/src/domain/synthesis/tones";
 import { formatCount } from "@/src/domain/text";
 
@@ -10,7 +10,6 @@ import type { ChoiceQuestion, QuestionContext } from "./types";
 
 const TONE_SEC = 1;
 const REST_SEC = 0.15;
-const CENTS_PER_SEMITONE = 100;
 /** G3. A phone's speaker is too weak below it for small differences to be heard. */
 const LOWEST_AUDIBLE_MIDI = 55;
 

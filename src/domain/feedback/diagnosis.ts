@@ -4,8 +4,9 @@ import {
   type Instrument,
   type Transposition,
 } from "@/src/domain/music/instruments";
-import { SEMITONES_PER_OCTAVE, wrapChroma } from "@/src/domain/music/notes";
-import { getMedian } from "@/src/domain/scoring/statistics";
+import { wrapChroma } from "@/src/domain/music/notes";
+import { SEMITONES_PER_OCTAVE } from "@/src/domain/music/pitch";
+import { getMedian } from "@/src/domain/statistics";
 
 import { formatDeviation, getDirection } from "./intonation";
 import type { ScoredPerformance } from "./noteFeedback";

@@ -1,8 +1,9 @@
 import { LONG_TONE_LIMITS_SEC, TEMPO_LIMITS_BPM, type Exercise } from "@/src/domain/music/exercise";
 import { formatNoteName, getMidi } from "@/src/domain/music/notes";
+import { MAX_SCORE, SUSTAIN_BAND_CENTS } from "@/src/domain/scoring/constants";
 
 import { findIntervalAdvice, findRetuneAdvice } from "./diagnosis";
-import { findIntonationFix, findTendencyFix, getDirection, SUSTAIN_BAND_CENTS } from "./intonation";
+import { findIntonationFix, findTendencyFix, getDirection } from "./intonation";
 import {
   describePitch,
   findWorstNote,
@@ -15,7 +16,6 @@ import { getTempoTrend, type TempoTrend } from "./tempoTrend";
 export const SUB_SCORES = ["pitch", "rhythm", "tone"] as const;
 export type SubScore = (typeof SUB_SCORES)[number];
 
-const MAX_SCORE = 100;
 const GOAL_STEP = 5;
 const MASTERY_SCORE = 95;
 const TEMPO_STEP_BPM = 4;

@@ -17,8 +17,6 @@ const TENDENCIES = content.tendencies as Record<Instrument, Tendency[]>;
 
 /** A note within this many cents of its target is shown as in tune. */
 export const IN_TUNE_CENTS = 10;
-/** Sustain counts the time within this many cents of the target. */
-export const SUSTAIN_BAND_CENTS = 20;
 
 export function getDirection(cents: number): Direction {
   return cents > 0 ? "sharp" : "flat";

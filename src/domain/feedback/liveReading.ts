@@ -1,5 +1,5 @@
 import { wrapChroma } from "@/src/domain/music/notes";
-import { CENTS_PER_SEMITONE } from "@/src/domain/scoring/pitch";
+import { CENTS_PER_SEMITONE } from "@/src/domain/music/pitch";
 import { capitalize } from "@/src/domain/text";
 
 import { classifyCents, formatSignedCents } from "./intonation";

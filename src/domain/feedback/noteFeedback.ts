@@ -1,5 +1,6 @@
 import { formatNoteName, getMidi, getNoteName } from "@/src/domain/music/notes";
 import { listWrittenNotes } from "@/src/domain/music/phrase";
+import { CENTS_PER_SEMITONE } from "@/src/domain/music/pitch";
 import type { Attempt } from "@/src/domain/records";
 import type { NoteResult } from "@/src/domain/scoring/types";
 
@@ -66,7 +67,8 @@ export function describePitch({ name, status, centsAvg }: NoteFeedback): string 
 
 /** The written note that lies `cents` from `expectedName`, at least a semitone away. */
 export function formatPlayedNote(expectedName: string, cents: number): string {
-  const semitones = Math.sign(cents) * Math.max(1, Math.round(Math.abs(cents) / 100));
+  const semitones =
+    Math.sign(cents) * Math.max(1, Math.round(Math.abs(cents) / CENTS_PER_SEMITONE));
   return formatNoteName(getNoteName(getMidi(expectedName) + semitones));
 }
 

@@ -1,4 +1,4 @@
-import { getMean } from "@/src/domain/scoring/statistics";
+import { getMean } from "@/src/domain/statistics";
 
 import { ON_TIME_MS, type NoteFeedback } from "./noteFeedback";
 

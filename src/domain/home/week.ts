@@ -1,15 +1,14 @@
+import { daysInWeek } from "date-fns/constants";
 import { getISODay } from "date-fns/getISODay";
 import { parseISO } from "date-fns/parseISO";
 
 import { shiftDate } from "@/src/domain/progress/dates";
 import type { LocalDate } from "@/src/domain/records";
 
-const DAYS_PER_WEEK = 7;
-
 /** Returns Monday to Sunday of the week that contains `date`. */
 export function listWeekDates(date: LocalDate): LocalDate[] {
   const mondayOffset = 1 - getISODay(parseISO(date));
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => shiftDate(date, mondayOffset + index));
+  return Array.from({ length: daysInWeek }, (_, index) => shiftDate(date, mondayOffset + index));
 }
 
 /** Counts the consecutive dates in `practiceDates` that end on `lastDate`. */

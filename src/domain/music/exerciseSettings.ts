@@ -5,7 +5,8 @@ import {
   type ScalePreset,
 } from "./exercise";
 import { getTransposition, isInRange, type MidiRange, type Transposition } from "./instruments";
-import { formatNoteName, getChroma, getMidi, getNoteName, SEMITONES_PER_OCTAVE } from "./notes";
+import { formatNoteName, getChroma, getMidi, getNoteName } from "./notes";
+import { SEMITONES_PER_OCTAVE } from "./pitch";
 import { findDefaultStartNote, getRangeFit, getScaleRange, OCTAVE_NUMBERS } from "./ranges";
 import { getScaleKey } from "./scales";
 

@@ -1,6 +1,6 @@
 import { Note } from "tonal";
 
-export const SEMITONES_PER_OCTAVE = 12;
+import { SEMITONES_PER_OCTAVE } from "./pitch";
 
 /** The spelling that band parts use for a pitch class outside any key, indexed from C. */
 export const COMMON_SPELLINGS = ["C", "C#", "D", "Eb", "E", "F", "F#", "G", "Ab", "A", "Bb", "B"];

@@ -1,5 +1,6 @@
 import { getTransposition, type MidiRange, type Transposition } from "./instruments";
-import { getMidi, SEMITONES_PER_OCTAVE } from "./notes";
+import { getMidi } from "./notes";
+import { SEMITONES_PER_OCTAVE } from "./pitch";
 import type { OctaveCount } from "./scales";
 
 /** The narrowest of the instrument's ranges that holds every note, or "unplayable". */

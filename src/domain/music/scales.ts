@@ -1,6 +1,7 @@
 import { Key, Note, Scale } from "tonal";
 
-import { getMidi, SEMITONES_PER_OCTAVE, wrapChroma } from "./notes";
+import { getMidi, wrapChroma } from "./notes";
+import { SEMITONES_PER_OCTAVE } from "./pitch";
 
 export const SCALE_MODES = ["major", "naturalMinor", "harmonicMinor", "chromatic"] as const;
 export type ScaleMode = (typeof SCALE_MODES)[number];

@@ -1,5 +1,5 @@
 import type { LocalDate } from "@/src/domain/records";
-import { getSum } from "@/src/domain/scoring/statistics";
+import { getSum } from "@/src/domain/statistics";
 import { formatCount } from "@/src/domain/text";
 import { formatMinutes } from "@/src/domain/time";
 

@@ -16,7 +16,7 @@ import {
 } from "@/src/domain/music/instruments";
 import { formatSpokenNoteName, getNoteName } from "@/src/domain/music/notes";
 import type { Attempt } from "@/src/domain/records";
-import { getMean } from "@/src/domain/scoring/statistics";
+import { getMean } from "@/src/domain/statistics";
 import { formatCount } from "@/src/domain/text";
 
 /** The map reads at most this many of the newest attempts, from at most this many days. */

@@ -1,8 +1,11 @@
+import { CENTS_PER_SEMITONE } from "@/src/domain/music/pitch";
+import { getMean, getMovingMean, getSum } from "@/src/domain/statistics";
+
+import { MAX_SCORE, SUSTAIN_BAND_CENTS, TRACE_VALUES_PER_SEC } from "./constants";
 import { STREAM_START_SEC } from "./notes/alignment";
 import { findPlayedNotes, foldFrames, getPlayedMidi } from "./notes/playedNotes";
 import { getEndSec, getStartSec, type Segment, type VoicedFrame } from "./notes/segmenter";
 import { resemblesSpeech } from "./notes/speech";
-import { CENTS_PER_SEMITONE } from "./pitch";
 import { FRAME_SEC } from "./pitchTracker";
 import {
   combineScores,
@@ -12,7 +15,6 @@ import {
   scoreNotePitch,
 } from "./scores";
 import type { Envelope } from "./signal/envelope";
-import { getMean, getMovingMean, getSum } from "./statistics";
 import { LONG_TONE_WEIGHTS, scoreSteadiness, VIBRATO_FRAME_COUNT } from "./tone";
 import type { AnalysisPlan, AnalysisResult } from "./types";
 
@@ -20,7 +22,6 @@ import type { AnalysisPlan, AnalysisResult } from "./types";
 type Run = { onsetSec: number; frames: VoicedFrame[]; midi: number };
 
 const MINIMUM_CLEAR_SEC = 1;
-const IN_TUNE_CENTS = 20;
 const MAXIMUM_DROPOUT_SEC = 0.1;
 /** A wavering note stays this near its mean. Anything further is another note. */
 const SAME_NOTE_SEMITONES = 1;
@@ -30,7 +31,7 @@ const MINIMUM_RUN_SEC = 0.4;
 const SPEECH_RUN_SEC = 2;
 const ATTACK_SEC = 0.2;
 const RELEASE_SEC = 0.15;
-const TRACE_STEP_SEC = 0.1;
+const TRACE_STEP_SEC = 1 / TRACE_VALUES_PER_SEC;
 const MAXIMUM_TRACE_LENGTH = 330;
 
 function getDurationSec(run: Run): number {
@@ -77,7 +78,7 @@ function getCents(frames: VoicedFrame[], expectedMidi: number): number[] {
 
 function getInTuneSec(run: Run, expectedMidi: number): number {
   const cents = getMovingMean(getCents(run.frames, expectedMidi), VIBRATO_FRAME_COUNT);
-  const inTuneCount = cents.filter((value) => Math.abs(value) <= IN_TUNE_CENTS).length;
+  const inTuneCount = cents.filter((value) => Math.abs(value) <= SUSTAIN_BAND_CENTS).length;
   return (getDurationSec(run) * inTuneCount) / cents.length;
 }
 
@@ -128,7 +129,7 @@ export function scoreLongTone(
     status: "scored",
     ...combineScores({
       pitch: scoreNotePitch(noteResult),
-      rhythm: 100 * Math.min(1, inTuneSec / recordedTargetSec),
+      rhythm: MAX_SCORE * Math.min(1, inTuneSec / recordedTargetSec),
       tone,
     }),
     noteResults: [noteResult],

@@ -1,4 +1,6 @@
-import { convertMidiToHz, SEMITONES_PER_OCTAVE } from "./pitch";
+import { convertMidiToHz, SEMITONES_PER_OCTAVE } from "@/src/domain/music/pitch";
+import { getMean, getMedian } from "@/src/domain/statistics";
+
 import {
   createDecimator,
   getRecentPower,
@@ -8,7 +10,6 @@ import {
 import { findSubharmonic } from "./signal/fundamental";
 import { REFINEMENT_LENGTH, refinePeriod, type PeriodEstimate } from "./signal/refinement";
 import { searchPeriod, type SearchRange } from "./signal/yin";
-import { getMean, getMedian } from "./statistics";
 
 export type PitchFrame = { timeSec: number; frequencyHz: number | null; aperiodicity: number };
 

@@ -1,3 +1,6 @@
+import { CENTS_PER_SEMITONE, SEMITONES_PER_OCTAVE } from "@/src/domain/music/pitch";
+import { getMean, getStandardDeviation } from "@/src/domain/statistics";
+
 import { getBeatSec, STREAM_START_SEC } from "./notes/alignment";
 import { mergeCracks } from "./notes/cracks";
 import { alignAtBestInterval, transposePlan } from "./notes/interval";
@@ -5,7 +8,6 @@ import { findNoteSpans, type NoteSpan } from "./notes/noteSpans";
 import { findPlayedNotes } from "./notes/playedNotes";
 import type { Segment, VoicedFrame } from "./notes/segmenter";
 import { resemblesSpeech } from "./notes/speech";
-import { CENTS_PER_SEMITONE, SEMITONES_PER_OCTAVE } from "./pitch";
 import { FRAME_SEC } from "./pitchTracker";
 import {
   combineScores,
@@ -16,7 +18,6 @@ import {
   WRONG_PITCH_CENTS,
 } from "./scores";
 import type { Envelope } from "./signal/envelope";
-import { getMean, getStandardDeviation } from "./statistics";
 import { SCALE_WEIGHTS, scoreSteadiness } from "./tone";
 import type { AnalysisPlan, AnalysisResult } from "./types";
 

@@ -1,5 +1,7 @@
+import { clampValue, getMedian } from "@/src/domain/statistics";
+
+import { MAX_SCORE } from "./constants";
 import { MAXIMUM_LATENCY_SEC } from "./notes/alignment";
-import { clampValue, getMedian } from "./statistics";
 import type { NoteResult, Scores } from "./types";
 
 export const WRONG_PITCH_CENTS = 50;
@@ -42,11 +44,11 @@ export function createNoteResult(
 }
 
 export function scoreNotePitch({ centsAvg }: NoteResult): number {
-  return centsAvg === null ? 0 : Math.max(0, 100 - POINTS_PER_CENT * Math.abs(centsAvg));
+  return centsAvg === null ? 0 : Math.max(0, MAX_SCORE - POINTS_PER_CENT * Math.abs(centsAvg));
 }
 
 export function scoreNoteRhythm({ onsetErrMs }: NoteResult): number {
-  return onsetErrMs === null ? 0 : Math.max(0, 100 - Math.abs(onsetErrMs) / MS_PER_POINT);
+  return onsetErrMs === null ? 0 : Math.max(0, MAX_SCORE - Math.abs(onsetErrMs) / MS_PER_POINT);
 }
 
 /** The overall score comes from the rounded sub-scores, so a player can check it. */

@@ -1,8 +1,10 @@
+import { CENTS_PER_SEMITONE } from "@/src/domain/music/pitch";
+import { clampValue, getMovingMean, getStandardDeviation } from "@/src/domain/statistics";
+
+import { MAX_SCORE } from "./constants";
 import type { VoicedFrame } from "./notes/segmenter";
-import { CENTS_PER_SEMITONE } from "./pitch";
 import { FRAME_SEC } from "./pitchTracker";
 import type { Envelope } from "./signal/envelope";
-import { clampValue, getMovingMean, getStandardDeviation } from "./statistics";
 
 export type ToneWeights = { baseScore: number; pointsPerCent: number; pointsPerDb: number };
 
@@ -42,5 +44,5 @@ export function scoreSteadiness(
   const penalty =
     pointsPerCent * measureUnsteadiness(cents, VIBRATO_ALLOWANCE_CENTS) +
     pointsPerDb * measureUnsteadiness(levelsDb, VIBRATO_ALLOWANCE_DB);
-  return clampValue(baseScore - penalty, 0, 100);
+  return clampValue(baseScore - penalty, 0, MAX_SCORE);
 }

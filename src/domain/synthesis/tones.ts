@@ -1,4 +1,8 @@
-import { convertMidiToHz } from "@/src/domain/scoring/pitch";
+import {
+  CENTS_PER_SEMITONE,
+  convertMidiToHz,
+  SEMITONES_PER_OCTAVE,
+} from "@/src/domain/music/pitch";
 
 import { INT16_FULL_SCALE, SYNTHESIS_SAMPLE_RATE, type AudioClip } from "./audioClip";
 import { getWavetable, WAVETABLE_LENGTH } from "./wavetable";
@@ -9,7 +13,7 @@ const RELEASE_SEC = 0.04;
 /** Silence at the end of each tone, which separates repeated notes as tonguing does. */
 const GAP_SEC = 0.015;
 const MAX_LOOP_ERROR_CENTS = 0.1;
-const CENTS_PER_UNIT_RATIO = 1200 / Math.LN2;
+const CENTS_PER_UNIT_RATIO = (SEMITONES_PER_OCTAVE * CENTS_PER_SEMITONE) / Math.LN2;
 
 /** `midi` is sounding pitch and may be fractional. Null is a rest. */
 export type Tone = { midi: number | null; durationSec: number };

@@ -1,6 +1,6 @@
 import type { PerformancePlan } from "@/src/domain/music/performancePlan";
+import { convertHzToMidi } from "@/src/domain/music/pitch";
 import { createAnalyzer } from "@/src/domain/scoring/analyzer";
-import { convertHzToMidi } from "@/src/domain/scoring/pitch";
 import type { AnalysisResult } from "@/src/domain/scoring/types";
 import { convertToInt16, joinChunks, type AudioClip } from "@/src/domain/synthesis/audioClip";
 

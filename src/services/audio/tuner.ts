@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-import { convertHzToMidi } from "@/src/domain/scoring/pitch";
+import { convertHzToMidi } from "@/src/domain/music/pitch";
 import { createPitchTracker, type PitchTracker } from "@/src/domain/scoring/pitchTracker";
 
 import { openCapture, watchBackgrounding, type CaptureFailure } from "./capture";

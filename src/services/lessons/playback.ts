@@ -1,6 +1,8 @@
 import type { VideoPlayer, VideoPlayerStatus } from "expo-video";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { clampValue } from "@/src/domain/statistics";
+
 import { createWatchReporter, type SaveWatchReport } from "./watchReporter";
 
 const TIME_UPDATE_INTERVAL_SEC = 0.25;
@@ -49,7 +51,7 @@ export function createPlayback(player: VideoPlayer, options: Options): Playback 
   let bufferingTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function seekTo(requestedSec: number): void {
-    const positionSec = Math.min(durationSec, Math.max(0, requestedSec));
+    const positionSec = clampValue(requestedSec, 0, durationSec);
     if (hasLoaded) player.currentTime = positionSec;
     reporter.recordSeek(positionSec);
     setState({ positionSec, hasEnded: getState().hasEnded && positionSec === durationSec });

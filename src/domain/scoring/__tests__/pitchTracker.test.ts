@@ -1,5 +1,6 @@
+import { convertHzToMidi } from "@/src/domain/music/pitch";
+
 import { createAnalyzer } from "../analyzer";
-import { convertHzToMidi } from "../pitch";
 import { createPitchTracker, type PitchTracker } from "../pitchTracker";
 import { createOscillation, createScalePlan, expectWithin } from "./testAnalysis";
 import {

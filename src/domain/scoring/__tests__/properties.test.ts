@@ -1,7 +1,8 @@
 import * as fc from "fast-check";
 
+import { convertHzToMidi, convertMidiToHz } from "@/src/domain/music/pitch";
+
 import { createAnalyzer } from "../analyzer";
-import { convertHzToMidi, convertMidiToHz } from "../pitch";
 import {
   analyzeRecording,
   createLongTonePlan,

@@ -1,4 +1,5 @@
-import { convertMidiToHz } from "../pitch";
+import { convertMidiToHz } from "@/src/domain/music/pitch";
+
 import type { AnalysisPlan } from "../types";
 
 export type ToneOptions = {

@@ -1,6 +1,7 @@
-import { CENTS_PER_SEMITONE, convertHzToMidi } from "../pitch";
+import { CENTS_PER_SEMITONE, convertHzToMidi } from "@/src/domain/music/pitch";
+import { getMean } from "@/src/domain/statistics";
+
 import type { Envelope } from "../signal/envelope";
-import { getMean } from "../statistics";
 import { getEndSec, getStartSec, type Segment } from "./segmenter";
 
 const MAINS_HARMONICS_HZ = [50, 60, 100, 120, 150, 180];

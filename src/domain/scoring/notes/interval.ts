@@ -1,4 +1,5 @@
-import { getMedian } from "../statistics";
+import { getMedian } from "@/src/domain/statistics";
+
 import type { AnalysisPlan } from "../types";
 import { alignNotes, getBeatSec, MAXIMUM_LATENCY_SEC, type Alignment } from "./alignment";
 import type { PlayedNote } from "./playedNotes";

@@ -1,6 +1,7 @@
-import { convertRatioToSemitones, SEMITONES_PER_OCTAVE } from "../pitch";
+import { convertRatioToSemitones, SEMITONES_PER_OCTAVE } from "@/src/domain/music/pitch";
+import { getMean } from "@/src/domain/statistics";
+
 import type { Envelope } from "../signal/envelope";
-import { getMean } from "../statistics";
 import { findAttackSec } from "./onsets";
 import { getEndSec, getStartSec, type Segment, type VoicedFrame } from "./segmenter";
 

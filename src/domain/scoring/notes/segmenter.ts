@@ -1,9 +1,14 @@
-import { convertHzToMidi, convertMidiToHz, convertRatioToSemitones } from "../pitch";
+import {
+  convertHzToMidi,
+  convertMidiToHz,
+  convertRatioToSemitones,
+} from "@/src/domain/music/pitch";
+import { getMedian } from "@/src/domain/statistics";
+
 import type { PitchFrame } from "../pitchTracker";
 import type { SignalHistory } from "../signal/decimator";
 import { findSubharmonic } from "../signal/fundamental";
 import { findPitchChangeSec } from "../signal/pitchChange";
-import { getMedian } from "../statistics";
 
 export type VoicedFrame = { timeSec: number; midi: number; aperiodicity: number };
 

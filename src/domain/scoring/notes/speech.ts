@@ -1,5 +1,6 @@
-import { CENTS_PER_SEMITONE } from "../pitch";
-import { getMean, getSum } from "../statistics";
+import { CENTS_PER_SEMITONE } from "@/src/domain/music/pitch";
+import { getMean, getSum } from "@/src/domain/statistics";
+
 import type { Segment, VoicedFrame } from "./segmenter";
 
 /** Held notes move by about 10 cents a second, fast low notes by up to 130, and speech by 300. */

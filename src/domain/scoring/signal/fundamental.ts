@@ -1,4 +1,5 @@
-import { getMean, getSum } from "../statistics";
+import { getMean, getSum } from "@/src/domain/statistics";
+
 import type { SignalHistory } from "./decimator";
 
 export type Subharmonic = {

@@ -1,6 +1,6 @@
 import { WaveFile } from "wavefile";
 
-import { convertHzToMidi } from "@/src/domain/scoring/pitch";
+import { convertHzToMidi } from "@/src/domain/music/pitch";
 import { createPitchTracker } from "@/src/domain/scoring/pitchTracker";
 
 import { convertToInt16, getClipDurationSec, type AudioClip } from "../audioClip";

@@ -2,7 +2,7 @@ import { AppState } from "react-native";
 
 import { createDefaultLongTone } from "@/src/domain/music/exerciseSettings";
 import { buildPerformancePlan } from "@/src/domain/music/performancePlan";
-import { convertMidiToHz } from "@/src/domain/scoring/pitch";
+import { convertMidiToHz } from "@/src/domain/music/pitch";
 import { COUNT_IN_LEAD_SEC } from "@/src/domain/synthesis/countIn";
 
 import { STALL_TIMEOUT_MS } from "../capture";
