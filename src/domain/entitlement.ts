@@ -1,6 +1,6 @@
 import type { Timestamp } from "./records";
 
-export const OFFLINE_VALIDITY_MS = 72 * 60 * 60 * 1000;
+const OFFLINE_VALIDITY_MS = 72 * 60 * 60 * 1000;
 /** A clock that steps back by less than this is being corrected, not set back. */
 const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 

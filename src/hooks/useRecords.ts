@@ -13,7 +13,7 @@ import type { AccountScope } from "@/src/storage/database";
 import { useAccountScope } from "./useAccount";
 import { useServices } from "./useServices";
 
-/** Prefix of every query over synced rows, and the key of every mutation of them. */
+/** Prefix of every query over synced rows. */
 export const RECORDS_KEY = "records";
 
 export function invalidateRecords(queryClient: QueryClient): Promise<void> {
@@ -42,7 +42,6 @@ export function useRecordMutation<Variables, Result = void>(
   const { clock } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationKey: [RECORDS_KEY],
     mutationFn: (variables: Variables) => write(scope, variables, clock.getNow()),
     onSuccess: () => invalidateRecords(queryClient),
   });

@@ -1,9 +1,8 @@
 import { daysInWeek } from "date-fns/constants";
 import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import Svg, { Line, Rect } from "react-native-svg";
 
-import { useAnimatedFraction } from "@/src/components/ui/useAnimatedFraction";
 import { describeDailySeries, type DayMinutes } from "@/src/domain/progress/dailyMinutes";
 import { formatDate, formatDay } from "@/src/domain/progress/dates";
 import { formatMinutes } from "@/src/domain/time";
@@ -14,6 +13,7 @@ import { ChartFrame } from "./ChartFrame";
 import { ChartLabel } from "./ChartLabel";
 import { getBandCenter, layoutBars, listLabelIndexes } from "./geometry";
 import { useChartSelection } from "./useChartSelection";
+import { useGrowthStyle } from "./useGrowthStyle";
 
 const HEIGHT = 156;
 const PLOT = { top: 28, bottom: 134 };
@@ -28,8 +28,7 @@ type Props = { days: DayMinutes[]; targetMin: number };
 export function MinutesChart({ days, targetMin }: Props) {
   const { colors } = useTheme();
   const selection = useChartSelection(days.map((day) => day.date));
-  const growth = useAnimatedFraction(1);
-  const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }));
+  const growthStyle = useGrowthStyle();
   const today = days[days.length - 1].date;
   const labels = days.length <= daysInWeek ? WEEKDAY_LABELS : DATE_LABELS;
 

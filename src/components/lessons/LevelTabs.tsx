@@ -1,16 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
+import { LevelControl } from "@/src/components/profile/LevelControl";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Row } from "@/src/components/ui/Row";
-import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
 import { Text } from "@/src/components/ui/Text";
 import type { LevelOutline } from "@/src/domain/lessons/outline";
-import { LEVELS, type Level } from "@/src/domain/music/instruments";
-import { capitalize } from "@/src/domain/text";
+import { type Level } from "@/src/domain/music/instruments";
 import { formatMinutes, getLoggedMinutes } from "@/src/domain/time";
 import { spacing } from "@/src/theme/tokens";
-
-const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: capitalize(value) }));
 
 type Props = { level: Level; outline: LevelOutline; onChange: (level: Level) => void };
 
@@ -19,7 +16,7 @@ export function LevelTabs({ level, outline, onChange }: Props) {
   const isComplete = completeCount === lessonCount;
   return (
     <View style={styles.tabs}>
-      <SegmentedControl label="Level" options={LEVEL_OPTIONS} value={level} onChange={onChange} />
+      <LevelControl value={level} onChange={onChange} />
       {lessonCount > 0 && (
         <View style={styles.progress}>
           <Row isSpread>

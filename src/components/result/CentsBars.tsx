@@ -1,25 +1,24 @@
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import Svg, { Line, Rect } from "react-native-svg";
 
+import { useGrowthStyle } from "@/src/components/charts/useGrowthStyle";
 import { Text } from "@/src/components/ui/Text";
-import { useAnimatedFraction } from "@/src/components/ui/useAnimatedFraction";
 import { IN_TUNE_CENTS } from "@/src/domain/feedback/intonation";
 import { useTheme } from "@/src/theme/useTheme";
 
-import { LABEL_HEIGHT, LABEL_WIDTH, MAX_BAR_HEIGHT, type BarLayout } from "./barLayout";
+import { LABEL_HEIGHT, LABEL_WIDTH, MAX_BAR_HEIGHT, type NoteBar } from "./barLayout";
 import { VERDICT_COLORS } from "./noteLabels";
 
 const BASELINE_Y = MAX_BAR_HEIGHT + LABEL_HEIGHT;
 const HEIGHT = 2 * BASELINE_Y;
 const BAR_WIDTH = 12;
 
-type Props = { bars: BarLayout[]; width: number; limitCents: number; hasAxisLabels: boolean };
+type Props = { bars: NoteBar[]; width: number; limitCents: number; hasAxisLabels: boolean };
 
 export function CentsBars({ bars, width, limitCents, hasAxisLabels }: Props) {
   const { colors } = useTheme();
-  const growth = useAnimatedFraction(1);
-  const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }));
+  const growthStyle = useGrowthStyle();
   const bandHeight = (2 * IN_TUNE_CENTS * MAX_BAR_HEIGHT) / limitCents;
   const labelProps = { allowFontScaling: false, numberOfLines: 1 };
   return (

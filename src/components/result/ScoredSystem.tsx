@@ -12,7 +12,7 @@ import { formatNoteName, getPitchClass } from "@/src/domain/music/notes";
 import { radii, spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
-import { getLimitCents, layoutBars } from "./barLayout";
+import { getLimitCents, layoutNoteBars } from "./barLayout";
 import { CentsBars } from "./CentsBars";
 import { formatSpokenResult } from "./noteLabels";
 
@@ -35,7 +35,7 @@ type Props = {
 export function ScoredSystem({ system, staff, notes, selectedIndex, onSelect }: Props) {
   const { colors } = useTheme();
   const limitCents = getLimitCents(notes);
-  const bars = layoutBars(
+  const bars = layoutNoteBars(
     system.notes.flatMap(({ index, x }) => (notes[index] ? [{ note: notes[index], x }] : [])),
     limitCents,
   );

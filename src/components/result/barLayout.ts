@@ -8,7 +8,7 @@ export const LABEL_WIDTH = 26;
 const MIN_BAR_HEIGHT = 3;
 const LIMITS_CENTS = { min: 25, max: 50 };
 
-export type BarLayout = {
+export type NoteBar = {
   note: NoteFeedback;
   x: number;
   top: number;
@@ -32,11 +32,11 @@ function getLabelText({ verdict, centsAvg }: NoteFeedback): string | null {
 }
 
 /** A label sits at its bar's tip, or across the baseline if it would touch its neighbour's. */
-export function layoutBars(
+export function layoutNoteBars(
   columns: readonly { note: NoteFeedback; x: number }[],
   limitCents: number,
-): BarLayout[] {
-  const bars: BarLayout[] = [];
+): NoteBar[] {
+  const bars: NoteBar[] = [];
   for (const { note, x } of columns) {
     const cents = note.centsAvg;
     const height =

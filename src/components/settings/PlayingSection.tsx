@@ -1,26 +1,24 @@
 import { useState } from "react";
 
 import { InstrumentGrid } from "@/src/components/profile/InstrumentGrid";
+import { LevelControl } from "@/src/components/profile/LevelControl";
 import { ReferencePitchField } from "@/src/components/profile/ReferencePitchField";
 import { TranspositionField } from "@/src/components/profile/TranspositionField";
 import { Card } from "@/src/components/ui/Card";
 import { Field } from "@/src/components/ui/Field";
 import { InstrumentArt } from "@/src/components/ui/InstrumentArt";
 import { ListRow } from "@/src/components/ui/ListRow";
-import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
 import { Sheet } from "@/src/components/ui/Sheet";
 import { Stepper } from "@/src/components/ui/Stepper";
 import { showToast } from "@/src/components/ui/Toast";
-import { getInstrument, LEVELS, type Instrument } from "@/src/domain/music/instruments";
+import { getInstrument, type Instrument } from "@/src/domain/music/instruments";
 import { DAILY_TARGET_LIMITS_MIN, type ProfileSettings } from "@/src/domain/records";
-import { capitalize } from "@/src/domain/text";
 import { useProfile, useSaveProfile } from "@/src/hooks/useProfile";
 import { useTheme } from "@/src/theme/useTheme";
 
 import { SettingsSection } from "./SettingsSection";
 
 const DAILY_TARGET_STEP_MIN = 5;
-const LEVEL_OPTIONS = LEVELS.map((level) => ({ value: level, label: capitalize(level) }));
 
 /** The profile. Each change is saved at once. */
 export function PlayingSection() {
@@ -64,12 +62,7 @@ export function PlayingSection() {
         onChange={(transposition) => changeSettings({ transposition })}
       />
       <Field label="Level">
-        <SegmentedControl
-          label="Level"
-          options={LEVEL_OPTIONS}
-          value={settings.level}
-          onChange={(level) => changeSettings({ level })}
-        />
+        <LevelControl value={settings.level} onChange={(level) => changeSettings({ level })} />
       </Field>
       <Field label="Daily target">
         <Stepper

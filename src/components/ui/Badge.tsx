@@ -9,7 +9,6 @@ const VARIANTS = {
   positive: { background: "inTuneSoft", content: "inTune" },
   accent: { background: "accent", content: "onAccent" },
   soft: { background: "accentSoft", content: "onAccentSoft" },
-  neutral: { background: "surfaceMuted", content: "textMuted" },
 } as const;
 
 type Props = { label: string; variant?: keyof typeof VARIANTS };

@@ -4,8 +4,8 @@ import { radii, spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
 import type { SelectProps } from "./option";
+import { RadioOption } from "./RadioOption";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 
 type Props<Value> = SelectProps<Value> & {
   /** Makes a grid of equal chips. Without it, each chip is as wide as its label. */
@@ -23,13 +23,11 @@ export function ChipGroup<Value>({ label, options, value, onChange, columnCount 
         const isSelected = option.value === value;
         const backgroundColor = isSelected ? colors.accent : colors.surface;
         return (
-          <Touchable
+          <RadioOption
             key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option.spokenLabel}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
+            option={option}
+            isSelected={isSelected}
+            onSelect={onChange}
             style={[styles.cell, cellStyle]}
           >
             <View style={[styles.chip, !columnCount && styles.paddedChip, { backgroundColor }]}>
@@ -37,7 +35,7 @@ export function ChipGroup<Value>({ label, options, value, onChange, columnCount 
                 {option.label}
               </Text>
             </View>
-          </Touchable>
+          </RadioOption>
         );
       })}
     </View>

@@ -14,14 +14,12 @@ type Props = {
   title?: string;
   /** With a label, the button is a cross rather than a back arrow. */
   closeLabel?: string;
-  /** Replaces going back. */
-  onBack?: () => void;
   /** One `IconButton`. */
   action?: ReactNode;
   color?: ColorName;
 };
 
-export function NavigationHeader({ title, closeLabel, onBack, action, color }: Props) {
+export function NavigationHeader({ title, closeLabel, action, color }: Props) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -29,7 +27,7 @@ export function NavigationHeader({ title, closeLabel, onBack, action, color }: P
         icon={closeLabel ? X : ChevronLeft}
         label={closeLabel ?? "Back"}
         color={color}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
       />
       {title && (
         <Text role="heading" variant="strong" color={color} align="center" style={styles.title}>

@@ -4,8 +4,8 @@ import { radii, spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
 import type { SelectProps } from "./option";
+import { RadioOption } from "./RadioOption";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 
 type Props<Value> = SelectProps<Value> & { style?: StyleProp<ViewStyle> };
 
@@ -20,19 +20,17 @@ export function SegmentedControl<Value>({ label, options, value, onChange, style
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option.spokenLabel}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
+            option={option}
+            isSelected={isSelected}
+            onSelect={onChange}
             style={[styles.segment, isSelected && { backgroundColor: colors.surfaceRaised }]}
           >
             <Text variant="smallBold" color={isSelected ? "text" : "textMuted"} align="center">
               {option.label}
             </Text>
-          </Touchable>
+          </RadioOption>
         );
       })}
     </View>

@@ -1,16 +1,15 @@
-import { useState, type Ref } from "react";
+import { useState } from "react";
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from "react-native";
 
 import { fonts, radii, sizes, spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
-type Props = TextInputProps & {
+type Props = Omit<TextInputProps, "onFocus" | "onBlur"> & {
   "aria-label": string;
   hasError?: boolean;
-  ref?: Ref<NativeTextInput>;
 };
 
-export function TextInput({ hasError, onFocus, onBlur, style, ...props }: Props) {
+export function TextInput({ hasError, style, ...props }: Props) {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? colors.accent : colors.border;
@@ -21,14 +20,8 @@ export function TextInput({ hasError, onFocus, onBlur, style, ...props }: Props)
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}
       {...props}
-      onFocus={(event) => {
-        setIsFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
       style={[
         styles.input,
         props.multiline && styles.multiline,

@@ -3,7 +3,6 @@ export type Option<Value> = {
   label: string;
   /** Replaces `label` for screen readers. */
   spokenLabel?: string;
-  disabled?: boolean;
 };
 
 /** Props of a control that selects one of several options. */

@@ -1,6 +1,6 @@
 import type { NoteFeedback } from "@/src/domain/feedback/noteFeedback";
 
-import { getLimitCents, LABEL_HEIGHT, layoutBars, MAX_BAR_HEIGHT } from "../barLayout";
+import { getLimitCents, LABEL_HEIGHT, layoutNoteBars, MAX_BAR_HEIGHT } from "../barLayout";
 
 function buildNote(centsAvg: number | null, verdict: NoteFeedback["verdict"]): NoteFeedback {
   const status = verdict === "wrongPitch" || verdict === "undetected" ? verdict : "detected";
@@ -18,7 +18,7 @@ function buildNote(centsAvg: number | null, verdict: NoteFeedback["verdict"]): N
 }
 
 function layoutNotes(notes: NoteFeedback[], spacing = 40) {
-  return layoutBars(
+  return layoutNoteBars(
     notes.map((note, index) => ({ note, x: index * spacing })),
     getLimitCents(notes),
   );
