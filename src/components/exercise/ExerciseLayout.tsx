@@ -5,8 +5,8 @@ import { NavigationHeader } from "@/src/components/ui/NavigationHeader";
 import { getContentStyle, Screen } from "@/src/components/ui/Screen";
 import { Skeleton } from "@/src/components/ui/Skeleton";
 import type { Exercise } from "@/src/domain/music/exercise";
+import { useIsWide } from "@/src/theme/breakpoints";
 import { spacing } from "@/src/theme/tokens";
-import { useIsWide } from "@/src/theme/useTheme";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RecordButton } from "./RecordButton";

@@ -10,7 +10,7 @@ import {
 } from "@/src/domain/music/exercise";
 import { listOctavesInRange, moveToPitchClass } from "@/src/domain/music/exerciseSettings";
 import { COMMON_SPELLINGS, getChroma, getPitchClass } from "@/src/domain/music/notes";
-import { useHasLargeText } from "@/src/theme/useTheme";
+import { useHasLargeText } from "@/src/theme/breakpoints";
 
 import { createNoteOption } from "./noteOption";
 

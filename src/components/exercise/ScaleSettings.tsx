@@ -15,8 +15,8 @@ import {
 import { updateScale } from "@/src/domain/music/exerciseSettings";
 import { listStartNotes } from "@/src/domain/music/ranges";
 import { listScaleKeys } from "@/src/domain/music/scales";
+import { useHasLargeText } from "@/src/theme/breakpoints";
 import { spacing } from "@/src/theme/tokens";
-import { useHasLargeText } from "@/src/theme/useTheme";
 
 import { createNoteOption } from "./noteOption";
 

@@ -6,8 +6,9 @@ import { InstrumentArt } from "@/src/components/ui/InstrumentArt";
 import { StaffLines } from "@/src/components/ui/StaffLines";
 import { Text } from "@/src/components/ui/Text";
 import { useProfile } from "@/src/hooks/useProfile";
+import { useHasLargeText, useIsNarrow } from "@/src/theme/breakpoints";
 import { sizes, spacing } from "@/src/theme/tokens";
-import { useHasLargeText, useIsNarrow, useTheme } from "@/src/theme/useTheme";
+import { useTheme } from "@/src/theme/useTheme";
 
 export const HERO_MIN_HEIGHT = 232;
 

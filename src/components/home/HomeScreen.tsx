@@ -8,8 +8,8 @@ import { TitleHeader } from "@/src/components/ui/TitleHeader";
 import { getInstrument } from "@/src/domain/music/instruments";
 import { useGreeting } from "@/src/hooks/useHomeSummary";
 import { useProfile } from "@/src/hooks/useProfile";
+import { useIsWide } from "@/src/theme/breakpoints";
 import { spacing } from "@/src/theme/tokens";
-import { useIsWide } from "@/src/theme/useTheme";
 
 import { LastScoreCard } from "./LastScoreCard";
 import { NextLessonSection } from "./NextLessonSection";

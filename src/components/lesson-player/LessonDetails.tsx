@@ -12,8 +12,9 @@ import { getLessonAccess } from "@/src/domain/lessons/access";
 import { isComplete, type Lesson, type ProgressByLessonId } from "@/src/domain/lessons/lesson";
 import { capitalize } from "@/src/domain/text";
 import { useViewer } from "@/src/hooks/useLessonAccess";
+import { useIsWide } from "@/src/theme/breakpoints";
 import { radii, sizes, spacing } from "@/src/theme/tokens";
-import { useIsWide, useTheme } from "@/src/theme/useTheme";
+import { useTheme } from "@/src/theme/useTheme";
 
 import { usePlayerSettings } from "./playerSettings";
 import { PracticeSteps } from "./PracticeSteps";

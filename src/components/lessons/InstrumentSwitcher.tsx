@@ -9,8 +9,9 @@ import { Sheet } from "@/src/components/ui/Sheet";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { getInstrument, type Instrument } from "@/src/domain/music/instruments";
+import { useIsNarrow } from "@/src/theme/breakpoints";
 import { radii, spacing } from "@/src/theme/tokens";
-import { useIsNarrow, useTheme } from "@/src/theme/useTheme";
+import { useTheme } from "@/src/theme/useTheme";
 
 type Props = { instrument: Instrument; onChange: (instrument: Instrument) => void };
 

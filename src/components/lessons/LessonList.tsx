@@ -9,8 +9,9 @@ import { getLessonAccess } from "@/src/domain/lessons/access";
 import type { ProgressByLessonId } from "@/src/domain/lessons/lesson";
 import { capitalize } from "@/src/domain/text";
 import { useOpenLesson, useViewer } from "@/src/hooks/useLessonAccess";
+import { useIsWide } from "@/src/theme/breakpoints";
 import { radii, spacing } from "@/src/theme/tokens";
-import { useIsWide, useTheme } from "@/src/theme/useTheme";
+import { useTheme } from "@/src/theme/useTheme";
 
 import { LessonRow } from "./LessonRow";
 import { buildListItems, type HeadingItem, type ListSection, type RowItem } from "./listItems";

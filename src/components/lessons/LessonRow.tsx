@@ -12,8 +12,9 @@ import type { LessonAccess } from "@/src/domain/lessons/access";
 import { getLessonStatus, type Lesson } from "@/src/domain/lessons/lesson";
 import type { LessonProgress } from "@/src/domain/records";
 import { formatPlaybackTime } from "@/src/domain/time";
+import { useHasLargeText, useIsNarrow } from "@/src/theme/breakpoints";
 import { radii, spacing } from "@/src/theme/tokens";
-import { useHasLargeText, useIsNarrow, useTheme } from "@/src/theme/useTheme";
+import { useTheme } from "@/src/theme/useTheme";
 
 import { LessonThumbnail } from "./LessonThumbnail";
 

@@ -6,8 +6,9 @@ import { Card } from "@/src/components/ui/Card";
 import { Text } from "@/src/components/ui/Text";
 import { formatExerciseSummary, type Exercise } from "@/src/domain/music/exercise";
 import { useBestScore } from "@/src/hooks/useAttempts";
+import { useHasLargeText } from "@/src/theme/breakpoints";
 import { spacing } from "@/src/theme/tokens";
-import { useHasLargeText, useTheme } from "@/src/theme/useTheme";
+import { useTheme } from "@/src/theme/useTheme";
 
 const STAFF_LINE_YS = [22, 34, 46, 58, 70];
 const SCALE_NOTE_COUNT = 5;

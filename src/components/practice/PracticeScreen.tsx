@@ -15,8 +15,8 @@ import { TitleHeader } from "@/src/components/ui/TitleHeader";
 import { usePremium } from "@/src/hooks/useEntitlement";
 import { useLastLongTone, useLastScale } from "@/src/hooks/useLastExercise";
 import { useProfile } from "@/src/hooks/useProfile";
+import { useHasLargeText } from "@/src/theme/breakpoints";
 import { spacing } from "@/src/theme/tokens";
-import { useHasLargeText } from "@/src/theme/useTheme";
 
 import { ExerciseTile } from "./ExerciseTile";
 import { RecentScores } from "./RecentScores";

@@ -13,8 +13,9 @@ import {
   type InstrumentRow,
 } from "@/src/domain/music/instruments";
 import { formatNoteName, formatSpokenNoteName } from "@/src/domain/music/notes";
+import { useHasLargeText } from "@/src/theme/breakpoints";
 import { radii, spacing } from "@/src/theme/tokens";
-import { ThemeProvider, useHasLargeText, useTheme } from "@/src/theme/useTheme";
+import { ThemeProvider, useTheme } from "@/src/theme/useTheme";
 
 type TileProps = {
   row: InstrumentRow;

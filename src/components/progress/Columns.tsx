@@ -1,8 +1,8 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsWide } from "@/src/theme/breakpoints";
 import { spacing } from "@/src/theme/tokens";
-import { useIsWide } from "@/src/theme/useTheme";
 
 type Props = { wideGap?: number; children: ReactNode };
 

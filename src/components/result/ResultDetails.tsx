@@ -12,8 +12,8 @@ import { buildGoal } from "@/src/domain/feedback/goal";
 import { listNoteFeedback } from "@/src/domain/feedback/noteFeedback";
 import type { Exercise } from "@/src/domain/music/exercise";
 import type { AttemptResult } from "@/src/hooks/useAttempts";
+import { useIsWide } from "@/src/theme/breakpoints";
 import { spacing } from "@/src/theme/tokens";
-import { useIsWide } from "@/src/theme/useTheme";
 
 import { GoalCard } from "./GoalCard";
 import { LongToneChart } from "./LongToneChart";

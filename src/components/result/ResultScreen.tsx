@@ -19,7 +19,7 @@ import type { Attempt } from "@/src/domain/records";
 import { useAttemptResult, useDeleteAttempt } from "@/src/hooks/useAttempts";
 import { usePremium } from "@/src/hooks/useEntitlement";
 import type { ScreenProps } from "@/src/navigation/routes";
-import { useIsWide } from "@/src/theme/useTheme";
+import { useIsWide } from "@/src/theme/breakpoints";
 
 import { ResultDetails } from "./ResultDetails";
 

@@ -10,8 +10,9 @@ import { Text } from "@/src/components/ui/Text";
 import { getSubScoreLabel, SUB_SCORES } from "@/src/domain/feedback/goal";
 import { MAX_SCORE } from "@/src/domain/scoring/constants";
 import type { AttemptResult } from "@/src/hooks/useAttempts";
+import { useHasLargeText } from "@/src/theme/breakpoints";
 import { radii, spacing } from "@/src/theme/tokens";
-import { useHasLargeText, useTheme } from "@/src/theme/useTheme";
+import { useTheme } from "@/src/theme/useTheme";
 
 import { CountUp } from "./CountUp";
 
