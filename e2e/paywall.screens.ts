@@ -21,6 +21,6 @@ test("paywall with no store", async ({ page }) => {
   await startAsGuest(page);
   await setDevMode(page, "Store", "noStore");
   await openPaywall(page);
-  await expect(getText(page, "isn’t on sale here yet")).toBeVisible();
+  await expect(getText(page, "isn't on sale here yet")).toBeVisible();
   await captureScreen(page, "paywall-no-store");
 });

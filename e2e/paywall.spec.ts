@@ -57,7 +57,7 @@ test("restoring with no subscription says so", async ({ page }) => {
 
 test("with no store, the Paywall offers nothing to buy", async ({ page }) => {
   await openPaywallWithStore(page, "noStore");
-  await expect(getText(page, "isn’t on sale here yet")).toBeVisible();
+  await expect(getText(page, "isn't on sale here yet")).toBeVisible();
   await expect(getButton(page, "Start Premium")).toBeHidden();
 });
 

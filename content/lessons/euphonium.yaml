@@ -21,7 +21,7 @@ lessons:
     order: 2
     videoPath: euphonium/from-a-sigh-to-an-open-note.mp4
     thumbPath: euphonium/from-a-sigh-to-an-open-note.jpg
-    description: "The euphonium’s sound starts with an easy, warm breath. Let your lips just touch inside the mouthpiece and sigh through them until they vibrate. This course names notes as in bass clef, with treble-clef names in brackets: your first is F (treble G), with no valves."
+    description: "The euphonium's sound starts with an easy, warm breath. Let your lips just touch inside the mouthpiece and sigh through them until they vibrate. This course names notes as in bass clef, with treble-clef names in brackets: your first is F (treble G), with no valves."
     practiceSteps:
       - "Sigh through the instrument with your lips apart."
       - "Repeat, bringing the lips gradually together until a note appears."
@@ -52,7 +52,7 @@ lessons:
     order: 4
     videoPath: euphonium/bass-clef-or-treble-clef.mp4
     thumbPath: euphonium/bass-clef-or-treble-clef.jpg
-    description: "Euphonium music comes in two clefs that use different names for the same sounds. The open note that bass-clef readers call low B♭ is middle C to treble-clef readers, and the fingering is identical. Learn the clef that your band uses, and remember that ‘concert pitch’ means the bass-clef name."
+    description: 'Euphonium music comes in two clefs that use different names for the same sounds. The open note that bass-clef readers call low B♭ is middle C to treble-clef readers, and the fingering is identical. Learn the clef that your band uses, and remember that "concert pitch" means the bass-clef name.'
     practiceSteps:
       - "Check the clef on your band music and choose the same one in the app."
       - "Write your five notes from B♭ to F (treble C to G) with their valves underneath."
@@ -83,10 +83,10 @@ lessons:
     order: 6
     videoPath: euphonium/winter-goodbye-sweetly.mp4
     thumbPath: euphonium/winter-goodbye-sweetly.jpg
-    description: "This German folk song, Winter ade, opens with two little falling phrases: D, D, C, B♭ (treble E, E, D, C). The name euphonium comes from the Greek for ‘sweet-sounding’, and this is music to prove it. Count three in a bar and give each long note all of its time."
+    description: 'This German folk song, Winter ade, opens with two little falling phrases: D, D, C, B♭ (treble E, E, D, C). The name euphonium comes from the Greek for "sweet-sounding", and this is music to prove it. Count three in a bar and give each long note all of its time.'
     practiceSteps:
       - "Hum the opening phrase and finger along."
-      - "Play it twice, starting each note with a soft ‘daw’."
+      - 'Play it twice, starting each note with a soft "daw".'
       - "Hold the first note by itself, then play the phrase with that sound."
     exercise:
       kind: longTone
@@ -101,9 +101,9 @@ lessons:
     order: 7
     videoPath: euphonium/the-round-euphonium-tone.mp4
     thumbPath: euphonium/the-round-euphonium-tone.jpg
-    description: "The tubing widens for most of its length, which gives the euphonium its mellow voice. You bring that out by keeping your teeth apart and your tongue low, as in the word ‘law’. Closed teeth make the sound thin and nasal."
+    description: 'The tubing widens for most of its length, which gives the euphonium its mellow voice. You bring that out by keeping your teeth apart and your tongue low, as in the word "law". Closed teeth make the sound thin and nasal.'
     practiceSteps:
-      - "Play a note while thinking ‘ee’, then ‘aw’, and hear the difference."
+      - 'Play a note while thinking "ee", then "aw", and hear the difference.'
       - "Listen to a minute of a euphonium solo and imitate one long note."
       - "Hold E♭ (treble F) on valve 1 with your roundest vowel."
     exercise:
@@ -119,7 +119,7 @@ lessons:
     order: 8
     videoPath: euphonium/tongued-or-slurred.mp4
     thumbPath: euphonium/tongued-or-slurred.jpg
-    description: "A curved line over different notes means that you tongue only the first and change the rest with the valves. Without a slur, begin each note with a neat ‘taw’ behind the top teeth. The breath is the same for both."
+    description: 'A curved line over different notes means that you tongue only the first and change the rest with the valves. Without a slur, begin each note with a neat "taw" behind the top teeth. The breath is the same for both.'
     practiceSteps:
       - "Play your five notes upwards in one slur."
       - "Play them again, tonguing each without stopping the air."
@@ -180,7 +180,7 @@ lessons:
     thumbPath: euphonium/the-first-nowell-by-step.jpg
     description: "This carol begins on D (treble E), dips to the bottom of your scale and then climbs all the way up it. It is in three time and starts before the bar line. Let the rising notes grow so that the top one arrives easily."
     practiceSteps:
-      - "Count ‘one, two’ and come in on three."
+      - 'Count "one, two" and come in on three.'
       - "Practise the climb as a slurred scale with a crescendo."
       - "Play the verse, breathing only after the long notes."
   - id: euphonium-slurs-that-need-no-valves
@@ -260,9 +260,9 @@ lessons:
     order: 17
     videoPath: euphonium/short-notes-that-still-ring.mp4
     thumbPath: euphonium/short-notes-that-still-ring.jpg
-    description: "A staccato dot asks for space after a note, not for a harder start. Think of a bouncing ball, and end the note by stopping the breath with your mouth still open. Saying ‘tut’ cuts off the ring."
+    description: 'A staccato dot asks for space after a note, not for a harder start. Think of a bouncing ball, and end the note by stopping the breath with your mouth still open. Saying "tut" cuts off the ring.'
     practiceSteps:
-      - "Play four short notes on ‘taw’ and listen to the room after each."
+      - 'Play four short notes on "taw" and listen to the room after each.'
       - "Alternate a bar of long notes with a bar of short ones."
       - "Play C major (treble D major) with light spaces, using valve 2 for the third note and 1 and 2 for the seventh."
     exercise:
@@ -274,13 +274,13 @@ lessons:
       noteValue: quarter
   - id: euphonium-haydns-surprise-symphony-theme
     instrument: euphonium
-    title: "Haydn’s Surprise Symphony theme"
+    title: "Haydn's Surprise Symphony theme"
     level: beginner
     category: repertoire
     order: 18
     videoPath: euphonium/haydns-surprise-symphony-theme.mp4
     thumbPath: euphonium/haydns-surprise-symphony-theme.jpg
-    description: "Haydn’s tune tiptoes up a chord in pairs of short notes, then startles everyone with one loud one. Begin on low B♭ (treble C). The surprise only works if you stay really quiet beforehand."
+    description: "Haydn's tune tiptoes up a chord in pairs of short notes, then startles everyone with one loud one. Begin on low B♭ (treble C). The surprise only works if you stay really quiet beforehand."
     practiceSteps:
       - "Play the first, third and fifth notes of your scale twice each, softly and staccato."
       - "Learn the first four bars, which fall to low A (treble B) on valve 2 and low F (treble G) on 1 and 3."
@@ -395,7 +395,7 @@ lessons:
     order: 4
     videoPath: euphonium/beginning-a-jaw-vibrato.mp4
     thumbPath: euphonium/beginning-a-jaw-vibrato.jpg
-    description: "Vibrato is part of the euphonium’s solo voice, and it is usually made with a tiny movement of the jaw. Mouth ‘vah-vah’ while the air stays perfectly steady. Start slowly and in rhythm so that it never becomes a nervous shake."
+    description: 'Vibrato is part of the euphonium''s solo voice, and it is usually made with a tiny movement of the jaw. Mouth "vah-vah" while the air stays perfectly steady. Start slowly and in rhythm so that it never becomes a nervous shake.'
     practiceSteps:
       - "Hold upper B♭ (treble C) with a completely straight tone."
       - "Add two, then three, then four even waves per beat at 60."
@@ -489,7 +489,7 @@ lessons:
     order: 9
     videoPath: euphonium/the-countermelody-in-colonel-bogey.mp4
     thumbPath: euphonium/the-countermelody-in-colonel-bogey.jpg
-    description: "In marches such as Kenneth Alford’s Colonel Bogey, the euphonium often has a second tune that weaves round the main one. It should sing out when the melody holds still and give way when the melody moves. Keep it smooth without falling behind the beat."
+    description: "In marches such as Kenneth Alford's Colonel Bogey, the euphonium often has a second tune that weaves round the main one. It should sing out when the melody holds still and give way when the melody moves. Keep it smooth without falling behind the beat."
     practiceSteps:
       - "Follow the euphonium part while listening to a recording."
       - "Mark the bars where you move and the main tune does not."
@@ -529,13 +529,13 @@ lessons:
       noteValue: eighth
   - id: euphonium-holsts-second-suite-solo
     instrument: euphonium
-    title: "Holst’s Second Suite solo"
+    title: "Holst's Second Suite solo"
     level: intermediate
     category: repertoire
     order: 12
     videoPath: euphonium/holsts-second-suite-solo.mp4
     thumbPath: euphonium/holsts-second-suite-solo.jpg
-    description: "The March of the Second Suite in F hands the euphonium the folk song Swansea Town. It is a sailor’s song, so it needs breadth and a good stride. Keep two beats in a bar and carry the long notes forward into the next phrase."
+    description: "The March of the Second Suite in F hands the euphonium the folk song Swansea Town. It is a sailor's song, so it needs breadth and a good stride. Keep two beats in a bar and carry the long notes forward into the next phrase."
     practiceSteps:
       - "Sing the solo while walking in time."
       - "Practise its highest phrase by itself while your lips are fresh, an octave lower if it is still out of reach."
@@ -593,7 +593,7 @@ lessons:
     order: 15
     videoPath: euphonium/borrowing-the-swan-from-the-cello.mp4
     thumbPath: euphonium/borrowing-the-swan-from-the-cello.jpg
-    description: "The euphonium is often called the cello of the band, and Saint-Saëns’s Swan shows why. A cellist joins several notes in one bow, and you can do the same with one breath. Use an arrangement whose key keeps the rising scale within your comfortable range."
+    description: "The euphonium is often called the cello of the band, and Saint-Saëns's Swan shows why. A cellist joins several notes in one bow, and you can do the same with one breath. Use an arrangement whose key keeps the rising scale within your comfortable range."
     practiceSteps:
       - "Watch or listen to a cellist and mark where the phrases end."
       - "Slur the rising scale with a slight crescendo to float the top note."
@@ -638,13 +638,13 @@ lessons:
       - "Add one turn and one grace note to a folk tune, keeping a metronome on."
   - id: euphonium-jupiters-great-tune
     instrument: euphonium
-    title: "Jupiter’s great tune"
+    title: "Jupiter's great tune"
     level: intermediate
     category: repertoire
     order: 18
     videoPath: euphonium/jupiters-great-tune.mp4
     thumbPath: euphonium/jupiters-great-tune.jpg
-    description: "The broad melody at the centre of Holst’s Jupiter is in E♭ major (treble F major) and three time. It climbs a long way, so begin on low G (treble A) and let each phrase stand on the one before. The short notes should be as weighty and warm as the long ones."
+    description: "The broad melody at the centre of Holst's Jupiter is in E♭ major (treble F major) and three time. It climbs a long way, so begin on low G (treble A) and let each phrase stand on the one before. The short notes should be as weighty and warm as the long ones."
     practiceSteps:
       - "Speak the rhythm, making sure that the upbeats are not hurried."
       - "Plan breaths that do not separate an upbeat from its bar."
@@ -682,20 +682,20 @@ lessons:
     order: 20
     videoPath: euphonium/first-steps-in-double-tonguing.mp4
     thumbPath: euphonium/first-steps-in-double-tonguing.jpg
-    description: "For passages too quick to single tongue, alternate the tip and the back of the tongue with ‘ta-ka’. The euphonium’s wide bore softens every start, so the ‘ka’ must be quite definite. Stay on one comfortable pitch until the two sounds are twins."
+    description: 'For passages too quick to single tongue, alternate the tip and the back of the tongue with "ta-ka". The euphonium''s wide bore softens every start, so the "ka" must be quite definite. Stay on one comfortable pitch until the two sounds are twins.'
     practiceSteps:
-      - "Whisper ‘ta-ka’ in steady eighth notes with plenty of air."
-      - "Play ‘ka-ta’ on F (treble G), putting the weak syllable on the beat."
-      - "Play ‘ta-ka-ta-ka-ta’ bursts on each note of a scale."
+      - 'Whisper "ta-ka" in steady eighth notes with plenty of air.'
+      - 'Play "ka-ta" on F (treble G), putting the weak syllable on the beat.'
+      - 'Play "ta-ka-ta-ka-ta" bursts on each note of a scale.'
   - id: euphonium-bizets-toreador-song
     instrument: euphonium
-    title: "Bizet’s Toreador Song"
+    title: "Bizet's Toreador Song"
     level: intermediate
     category: repertoire
     order: 21
     videoPath: euphonium/bizets-toreador-song.mp4
     thumbPath: euphonium/bizets-toreador-song.jpg
-    description: "Escamillo’s song from Carmen is written for a baritone voice, which is just the euphonium’s territory. The refrain swaggers because its dotted rhythms are crisp while the dynamic stays easy. Let the contrast between snappy and smooth notes show the character."
+    description: "Escamillo's song from Carmen is written for a baritone voice, which is just the euphonium's territory. The refrain swaggers because its dotted rhythms are crisp while the dynamic stays easy. Let the contrast between snappy and smooth notes show the character."
     practiceSteps:
       - "Count four sixteenth notes in each dotted pair and place the short note on the last."
       - "Play the refrain quietly with exact rhythm."
@@ -726,20 +726,20 @@ lessons:
     order: 2
     videoPath: euphonium/triple-tonguing-for-variations.mp4
     thumbPath: euphonium/triple-tonguing-for-variations.jpg
-    description: "The showpieces borrowed from the cornet are full of rapid triplets, tongued ‘ta-ta-ka’. Often the first note carries the tune and the other two decorate it. Keep the decoration lighter, but give it just as much air."
+    description: 'The showpieces borrowed from the cornet are full of rapid triplets, tongued "ta-ta-ka". Often the first note carries the tune and the other two decorate it. Keep the decoration lighter, but give it just as much air.'
     practiceSteps:
       - "Play even triplets on one note, accenting each syllable in turn."
       - "Move the first note of each triplet up a scale while repeating F (treble G) for the other two."
       - "Increase the tempo only while a slowed-down recording sounds even."
   - id: euphonium-arbans-carnival-of-venice
     instrument: euphonium
-    title: "Arban’s Carnival of Venice"
+    title: "Arban's Carnival of Venice"
     level: advanced
     category: repertoire
     order: 3
     videoPath: euphonium/arbans-carnival-of-venice.mp4
     thumbPath: euphonium/arbans-carnival-of-venice.jpg
-    description: "Arban’s variations bury a simple tune under more and more notes. The listener should be able to hum it throughout, even when you seem to be playing melody and accompaniment at once. Speed is the last thing to add."
+    description: "Arban's variations bury a simple tune under more and more notes. The listener should be able to hum it throughout, even when you seem to be playing melody and accompaniment at once. Speed is the last thing to add."
     practiceSteps:
       - "Play the theme with all the charm of a song."
       - "Circle the melody notes in one variation and play only those, in time."
@@ -791,13 +791,13 @@ lessons:
       noteValue: eighth
   - id: euphonium-the-tenor-tuba-in-holsts-mars
     instrument: euphonium
-    title: "The tenor tuba in Holst’s Mars"
+    title: "The tenor tuba in Holst's Mars"
     level: advanced
     category: repertoire
     order: 6
     videoPath: euphonium/the-tenor-tuba-in-holsts-mars.mp4
     thumbPath: euphonium/the-tenor-tuba-in-holsts-mars.jpg
-    description: "Holst’s tenor tuba part in The Planets is normally played on euphonium. In Mars its calls cut across a relentless rhythm in five. You need a more direct, forward sound than in a band melody, with little or no vibrato."
+    description: "Holst's tenor tuba part in The Planets is normally played on euphonium. In Mars its calls cut across a relentless rhythm in five. You need a more direct, forward sound than in a band melody, with little or no vibrato."
     practiceSteps:
       - "Tap the 5/4 accompaniment while singing the solo."
       - "Practise the quick notes slowly, giving each a clear front."
@@ -853,7 +853,7 @@ lessons:
     order: 9
     videoPath: euphonium/bydo-on-the-euphonium.mp4
     thumbPath: euphonium/bydo-on-the-euphonium.jpg
-    description: "The ox-cart solo in Ravel’s orchestration of Pictures at an Exhibition is often given to the euphonium. It is in G♯ minor (treble B♭ minor) and rises to a high G♯ (treble B♭) that must not sound like an effort. Keep the heavy tread in mind while the line itself stays connected."
+    description: "The ox-cart solo in Ravel's orchestration of Pictures at an Exhibition is often given to the euphonium. It is in G♯ minor (treble B♭ minor) and rises to a high G♯ (treble B♭) that must not sound like an effort. Keep the heavy tread in mind while the line itself stays connected."
     practiceSteps:
       - "Play the natural minor scale over two octaves."
       - "Isolate the approach to the top note and sing it before every attempt."
@@ -898,7 +898,7 @@ lessons:
       - "Measure each trill in sixteenth notes, then free it and finish with a turn."
   - id: euphonium-elgars-nimrod-in-one-long-arch
     instrument: euphonium
-    title: "Elgar’s Nimrod in one long arch"
+    title: "Elgar's Nimrod in one long arch"
     level: advanced
     category: repertoire
     order: 12
@@ -942,7 +942,7 @@ lessons:
     order: 14
     videoPath: euphonium/double-tonguing-through-scales.mp4
     thumbPath: euphonium/double-tonguing-through-scales.jpg
-    description: "Once the pitch changes on every syllable, the fingers have to match a tongue that is already fast. Slurring the passage shows whether they are even on their own. Soften to ‘da-ga’ for running lines so that the tone survives."
+    description: 'Once the pitch changes on every syllable, the fingers have to match a tongue that is already fast. Slurring the passage shows whether they are even on their own. Soften to "da-ga" for running lines so that the tone survives.'
     practiceSteps:
       - "Slur A major (treble B major) with a metronome until it is level."
       - "Double tongue its rhythm on one open note."
@@ -962,7 +962,7 @@ lessons:
     order: 15
     videoPath: euphonium/a-bach-bourree-without-a-bow.mp4
     thumbPath: euphonium/a-bach-bourree-without-a-bow.jpg
-    description: "The bourrées of Bach’s Third Cello Suite are quick dances in two, each phrase starting with a short upbeat. The first is in C major (treble D major) and the second turns to the minor. A cellist never has to breathe, so make your breaths mark the dance’s phrases."
+    description: "The bourrées of Bach's Third Cello Suite are quick dances in two, each phrase starting with a short upbeat. The first is in C major (treble D major) and the second turns to the minor. A cellist never has to breathe, so make your breaths mark the dance's phrases."
     practiceSteps:
       - "Play the first section slowly, reducing each chord to its top note."
       - "Place breaths before upbeats and take any unreachable notes up an octave."
@@ -1020,7 +1020,7 @@ lessons:
     order: 18
     videoPath: euphonium/flight-of-the-bumblebee.mp4
     thumbPath: euphonium/flight-of-the-bumblebee.jpg
-    description: "Rimsky-Korsakov’s interlude is mostly chromatic fragments that keep turning back on themselves. The turning points, not the scales, are what trip the fingers. Play quietly and slurred, since a bee should hum rather than roar."
+    description: "Rimsky-Korsakov's interlude is mostly chromatic fragments that keep turning back on themselves. The turning points, not the scales, are what trip the fingers. Play quietly and slurred, since a bee should hum rather than roar."
     practiceSteps:
       - "Bracket each place where the line changes direction or skips."
       - "Loop one bar plus the next note until five repeats are clean."
@@ -1065,13 +1065,13 @@ lessons:
       - "Invent your own from a scale, an arpeggio and a trill on F (treble G)."
   - id: euphonium-tchaikovskys-fourth-the-andantino
     instrument: euphonium
-    title: "Tchaikovsky’s Fourth: the Andantino"
+    title: "Tchaikovsky's Fourth: the Andantino"
     level: advanced
     category: repertoire
     order: 21
     videoPath: euphonium/tchaikovskys-fourth-the-andantino.mp4
     thumbPath: euphonium/tchaikovskys-fourth-the-andantino.jpg
-    description: "The oboe melody that opens this symphony’s second movement is later sung by the cellos, and it transfers beautifully to euphonium. It is in B♭ minor (treble C minor) and moves almost entirely in equal eighth notes. With so little rhythm to help, all of its shape must come from your breath, colour and timing."
+    description: "The oboe melody that opens this symphony's second movement is later sung by the cellos, and it transfers beautifully to euphonium. It is in B♭ minor (treble C minor) and moves almost entirely in equal eighth notes. With so little rhythm to help, all of its shape must come from your breath, colour and timing."
     practiceSteps:
       - "Play the natural minor scale as though it were the melody."
       - "Choose one goal note in each phrase and lead every eighth note towards or away from it."

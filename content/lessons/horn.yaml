@@ -21,7 +21,7 @@ lessons:
     order: 2
     videoPath: horn/setting-the-small-mouthpiece.mp4
     thumbPath: horn/setting-the-small-mouthpiece.jpg
-    description: "Most horn players rest about two thirds of the rim on the upper lip and one third on the lower. Say ‘em’, keep the corners firm and the chin flat, and blow. With no levers down, your first note will probably be middle C, E or G."
+    description: 'Most horn players rest about two thirds of the rim on the upper lip and one third on the lower. Say "em", keep the corners firm and the chin flat, and blow. With no levers down, your first note will probably be middle C, E or G.'
     practiceSteps:
       - "Check the position of the rim in a mirror."
       - "Buzz three easy notes on the mouthpiece alone."
@@ -42,7 +42,7 @@ lessons:
     description: "This song begins with three neighbours: E (open), D (lever 1) and middle C (open). Because E and C share a fingering, singing the tune is the best way to get it right. These fingerings are for the F horn, or the F side of a double horn."
     practiceSteps:
       - "Sing E, D, C, D, E, E, E while moving your finger."
-      - "Play that much slowly, starting each note with a gentle ‘too’."
+      - 'Play that much slowly, starting each note with a gentle "too".'
       - "Finish the song, adding open G for the one higher note."
   - id: horn-telling-c-e-and-g-apart
     instrument: horn
@@ -52,7 +52,7 @@ lessons:
     order: 4
     videoPath: horn/telling-c-e-and-g-apart.mp4
     thumbPath: horn/telling-c-e-and-g-apart.jpg
-    description: "The horn’s long tube puts its open notes close together, so landing on the wrong one is normal at first. Learn them as the bottom, middle and top of a chord. If you miss, stop and hear the note again instead of squeezing towards it."
+    description: "The horn's long tube puts its open notes close together, so landing on the wrong one is normal at first. Learn them as the bottom, middle and top of a chord. If you miss, stop and hear the note again instead of squeezing towards it."
     practiceSteps:
       - "Play C, E and G in order, singing each one first."
       - "Take the horn away, name one of the three and try to start on it."
@@ -72,7 +72,7 @@ lessons:
     thumbPath: horn/five-notes-with-a-light-tongue.jpg
     description: "Add F, on lever 1, and you can walk from middle C up to G. Touch the tongue just behind the top teeth and let it fall away quickly. A heavy tongue can knock a horn note on to its neighbour."
     practiceSteps:
-      - "Play four Fs on one breath, saying ‘doo’ for each."
+      - 'Play four Fs on one breath, saying "doo" for each.'
       - "Walk C, D, E, F, G and back with two notes on every step."
       - "Start F cleanly and hold it without a second push."
     exercise:
@@ -139,7 +139,7 @@ lessons:
     order: 9
     videoPath: horn/au-clair-de-la-lune-from-f.mp4
     thumbPath: horn/au-clair-de-la-lune-from-f.jpg
-    description: "Starting on F, the first half of this French song uses F, G and A. It is a quiet night-time tune, and a good place to find the horn’s mellow voice. The skip from F to A needs the second finger to join the first at just the right moment."
+    description: "Starting on F, the first half of this French song uses F, G and A. It is a quiet night-time tune, and a good place to find the horn's mellow voice. The skip from F to A needs the second finger to join the first at just the right moment."
     practiceSteps:
       - "Alternate F and A slowly, hearing each before you play."
       - "Play F, F, F, G, A, G, then F, A, G, G, F."
@@ -165,7 +165,7 @@ lessons:
     order: 11
     videoPath: horn/slurring-the-open-chord.mp4
     thumbPath: horn/slurring-the-open-chord.jpg
-    description: "A slur between open notes uses no tongue and no fingers. Let the vowel change from ‘oh’ towards ‘ee’ as you rise, and keep blowing between the notes. A small, smooth change is all that the horn needs."
+    description: 'A slur between open notes uses no tongue and no fingers. Let the vowel change from "oh" towards "ee" as you rise, and keep blowing between the notes. A small, smooth change is all that the horn needs.'
     practiceSteps:
       - "Make a gentle siren on the mouthpiece from C to G."
       - "Slur C, E, G, E, C on one breath."
@@ -223,7 +223,7 @@ lessons:
       noteValue: quarter
   - id: horn-brahmss-lullaby-in-three
     instrument: horn
-    title: "Brahms’s Lullaby in three"
+    title: "Brahms's Lullaby in three"
     level: beginner
     category: repertoire
     order: 15
@@ -236,7 +236,7 @@ lessons:
       - "Play the lullaby softly enough not to wake anyone."
   - id: horn-why-your-c-is-the-bands-f
     instrument: horn
-    title: "Why your C is the band’s F"
+    title: "Why your C is the band's F"
     level: beginner
     category: fundamentals
     order: 16
@@ -262,7 +262,7 @@ lessons:
     thumbPath: horn/playing-on-the-offbeat.jpg
     description: "In marches, horns often play between the beats while the basses play on them. Feel the silent beat as part of your pattern, and keep your lips set through it. Breathing in every rest will make you late and full of stale air."
     practiceSteps:
-      - "Tap your foot and say ‘and’ between the taps."
+      - 'Tap your foot and say "and" between the taps.'
       - "Play short offbeat Es for four bars with a metronome at 72."
       - "Change between E and F every bar, breathing only every fourth bar."
   - id: horn-amazing-grace-from-middle-c
@@ -327,7 +327,7 @@ lessons:
     description: "The overture to Hansel and Gretel opens with four horns playing this hymn-like tune. Try its opening in C major, leaving any higher phrases until later. Each note should last right up to the next, as it would on an organ."
     practiceSteps:
       - "Sing the first phrase slowly and choose one place to breathe."
-      - "Play it with the softest ‘doo’ you can manage."
+      - 'Play it with the softest "doo" you can manage.'
       - "Hold a quiet G and carry that calm sound back into the tune."
     exercise:
       kind: longTone
@@ -369,7 +369,7 @@ lessons:
       - "Add the next two only where the first five feel easy."
   - id: horn-webers-huntsmens-chorus
     instrument: horn
-    title: "Weber’s Huntsmen’s Chorus"
+    title: "Weber's Huntsmen's Chorus"
     level: intermediate
     category: repertoire
     order: 3
@@ -377,7 +377,7 @@ lessons:
     thumbPath: horn/webers-huntsmens-chorus.jpg
     description: "This chorus from Der Freischütz is led by a quartet of horns. Its energy comes from a springing upbeat and tidy quick notes. Learn the melody in a key that keeps it within the staff, and keep the repeated notes light."
     practiceSteps:
-      - "Speak the rhythm of the first eight bars on ‘ta’."
+      - 'Speak the rhythm of the first eight bars on "ta".'
       - "Play them slowly with the quick notes a little softer than the long ones."
       - "Raise the tempo in small steps, keeping each upbeat in time."
   - id: horn-tuning-both-sides-of-a-double-horn
@@ -418,13 +418,13 @@ lessons:
       dynamic: mf
   - id: horn-mozarts-romance-from-k-447
     instrument: horn
-    title: "Mozart’s Romance from K. 447"
+    title: "Mozart's Romance from K. 447"
     level: intermediate
     category: repertoire
     order: 6
     videoPath: horn/mozarts-romance-from-k-447.mp4
     thumbPath: horn/mozarts-romance-from-k-447.jpg
-    description: "The slow movement of Mozart’s Third Horn Concerto is a song without words. It was written for horn in E♭, so choose an edition with a part for horn in F, where it reads in E♭ major. Lean on the start of each slur and ease away from its end."
+    description: "The slow movement of Mozart's Third Horn Concerto is a song without words. It was written for horn in E♭, so choose an edition with a part for horn in F, where it reads in E♭ major. Lean on the start of each slur and ease away from its end."
     practiceSteps:
       - "Play E♭ major smoothly, with A♭ on 2 and 3."
       - "Sing the opening theme and mark the high point of each phrase."
@@ -476,13 +476,13 @@ lessons:
       noteValue: eighth
   - id: horn-mendelssohns-nocturne
     instrument: horn
-    title: "Mendelssohn’s Nocturne"
+    title: "Mendelssohn's Nocturne"
     level: intermediate
     category: repertoire
     order: 9
     videoPath: horn/mendelssohns-nocturne.mp4
     thumbPath: horn/mendelssohns-nocturne.jpg
-    description: "In the Nocturne from A Midsummer Night’s Dream, a horn sings over bassoons while the lovers sleep. The original is for horn in E, so use a part transposed for F and take just the opening for now. A comfortable, flowing piano lasts much longer than a pinched one."
+    description: "In the Nocturne from A Midsummer Night's Dream, a horn sings over bassoons while the lovers sleep. The original is for horn in E, so use a part transposed for F and take just the opening for now. A comfortable, flowing piano lasts much longer than a pinched one."
     practiceSteps:
       - "Mark breaths in the first eight bars before you play."
       - "Practise the dotted figures slowly so that they stay gentle."
@@ -503,7 +503,7 @@ lessons:
     description: "Older parts name the key of the horn that the composer expected. For horn in E♭, play every note a whole step lower than written. A passage that looks like C major therefore comes out in your B♭ major."
     practiceSteps:
       - "Read C, E, G and play B♭, D, F."
-      - "Transpose a beginner’s tune down a whole step without writing it out."
+      - "Transpose a beginner's tune down a whole step without writing it out."
       - "Picture a C major scale on the page while you play B♭ major."
     exercise:
       kind: scale
@@ -527,17 +527,17 @@ lessons:
       - "Alternate open and stopped G, resting after every few notes."
   - id: horn-handels-water-music-hornpipe
     instrument: horn
-    title: "Handel’s Water Music hornpipe"
+    title: "Handel's Water Music hornpipe"
     level: intermediate
     category: repertoire
     order: 12
     videoPath: horn/handels-water-music-hornpipe.mp4
     thumbPath: horn/handels-water-music-hornpipe.jpg
-    description: "In the Alla Hornpipe, the horns answer the trumpets’ tune. It has three broad beats in a bar, and syncopations that need a little space before them. Think of a dance outdoors, bright and buoyant rather than loud."
+    description: "In the Alla Hornpipe, the horns answer the trumpets' tune. It has three broad beats in a bar, and syncopations that need a little space before them. Think of a dance outdoors, bright and buoyant rather than loud."
     practiceSteps:
       - "Clap the theme while counting three half notes to a bar."
       - "Play it in a comfortable key, lifting the note before each syncopation."
-      - "Listen to the trumpets’ phrase on a recording and copy their note lengths."
+      - "Listen to the trumpets' phrase on a recording and copy their note lengths."
   - id: horn-sound-that-reaches-the-audience
     instrument: horn
     title: "Sound that reaches the audience"
@@ -578,7 +578,7 @@ lessons:
       noteValue: eighth
   - id: horn-the-call-that-opens-schuberts-ninth
     instrument: horn
-    title: "The call that opens Schubert’s Ninth"
+    title: "The call that opens Schubert's Ninth"
     level: intermediate
     category: repertoire
     order: 15
@@ -606,7 +606,7 @@ lessons:
     practiceSteps:
       - "Sound a concert F on a keyboard and play your E above it until the chord is calm."
       - "Change to E♭ and open the hand a little to settle the minor third."
-      - "Hold E♭ alone at the tuner’s centre and notice the difference."
+      - "Hold E♭ alone at the tuner's centre and notice the difference."
     exercise:
       kind: longTone
       note: "Eb4"
@@ -623,7 +623,7 @@ lessons:
     description: "E major joins your low register to the top of the staff. On the B♭ side, D♯ is lever 1 and top E is lever 2. Coming up from the low notes, make sure that the jaw returns to its usual position before the second octave."
     practiceSteps:
       - "Play the low octave slowly, naming all four sharps."
-      - "Slur from B up to top E, letting the vowel narrow to ‘ee’."
+      - 'Slur from B up to top E, letting the vowel narrow to "ee".'
       - "Join both octaves without lifting the mouthpiece from your lips."
     exercise:
       kind: scale
@@ -634,7 +634,7 @@ lessons:
       noteValue: quarter
   - id: horn-saint-saenss-romance-op-36
     instrument: horn
-    title: "Saint-Saëns’s Romance, Op. 36"
+    title: "Saint-Saëns's Romance, Op. 36"
     level: intermediate
     category: repertoire
     order: 18
@@ -678,7 +678,7 @@ lessons:
       - "Slur octaves on A, B♭ and D, keeping the upper note no louder than the lower."
   - id: horn-franz-strausss-nocturno
     instrument: horn
-    title: "Franz Strauss’s Nocturno"
+    title: "Franz Strauss's Nocturno"
     level: intermediate
     category: repertoire
     order: 21
@@ -729,7 +729,7 @@ lessons:
       - "Sustain a trill for two beats with a still jaw and a steady stream of air."
   - id: horn-the-rondo-of-mozarts-fourth
     instrument: horn
-    title: "The rondo of Mozart’s Fourth"
+    title: "The rondo of Mozart's Fourth"
     level: advanced
     category: repertoire
     order: 3
@@ -782,7 +782,7 @@ lessons:
       - "Cycle through all three colours with a tuner, keeping one pitch."
   - id: horn-richard-strausss-first-concerto
     instrument: horn
-    title: "Richard Strauss’s First Concerto"
+    title: "Richard Strauss's First Concerto"
     level: advanced
     category: repertoire
     order: 6
@@ -791,7 +791,7 @@ lessons:
     description: "The solo part opens with an unaccompanied fanfare and soon turns to a long lyrical theme. The concerto is in E♭ major, which is B♭ major on the F horn. The fanfare must keep its brilliance all the way down to the lowest note."
     practiceSteps:
       - "Once high B♭ comes freely, play B♭ major over two octaves with an equally full tone throughout."
-      - "Start the fanfare’s first note five times from silence, resting between tries."
+      - "Start the fanfare's first note five times from silence, resting between tries."
       - "Play the fanfare and then the lyrical theme, changing character without changing your posture."
     exercise:
       kind: scale
@@ -826,9 +826,9 @@ lessons:
     order: 8
     videoPath: horn/double-tonguing-without-splits.mp4
     thumbPath: horn/double-tonguing-without-splits.jpg
-    description: "On horn, a hard ‘k’ disturbs the air enough to tip a note on to the next harmonic. Use ‘doo-goo’, with the ‘goo’ made as far forward in the mouth as you can. Keep the notes long while you learn, since speed will shorten them for you."
+    description: 'On horn, a hard "k" disturbs the air enough to tip a note on to the next harmonic. Use "doo-goo", with the "goo" made as far forward in the mouth as you can. Keep the notes long while you learn, since speed will shorten them for you.'
     practiceSteps:
-      - "Play repeated Gs with ‘goo’ alone until they start cleanly."
+      - 'Play repeated Gs with "goo" alone until they start cleanly.'
       - "Alternate the syllables in bursts of five notes."
       - "Double tongue C major from middle C, making the levers meet each syllable."
     exercise:
@@ -840,13 +840,13 @@ lessons:
       noteValue: eighth
   - id: horn-the-solo-in-tchaikovskys-fifth
     instrument: horn
-    title: "The solo in Tchaikovsky’s Fifth"
+    title: "The solo in Tchaikovsky's Fifth"
     level: advanced
     category: repertoire
     order: 9
     videoPath: horn/the-solo-in-tchaikovskys-fifth.mp4
     thumbPath: horn/the-solo-in-tchaikovskys-fifth.jpg
-    description: "The slow movement’s horn solo unfolds in 12/8 over quiet strings. Tchaikovsky marks many changes of pace, and they make sense only against a clear underlying pulse. Pay special attention to the duplets, which should broaden across the beat."
+    description: "The slow movement's horn solo unfolds in 12/8 over quiet strings. Tchaikovsky marks many changes of pace, and they make sense only against a clear underlying pulse. Pay special attention to the duplets, which should broaden across the beat."
     practiceSteps:
       - "Play the solo in strict time with an eighth-note click."
       - "Add the marked tempo changes and plan a breath before each rise."
@@ -889,13 +889,13 @@ lessons:
       - "Play a Classical phrase this way, then keep its shading when you use the valves."
   - id: horn-the-alphorn-call-in-brahmss-first
     instrument: horn
-    title: "The alphorn call in Brahms’s First"
+    title: "The alphorn call in Brahms's First"
     level: advanced
     category: repertoire
     order: 12
     videoPath: horn/the-alphorn-call-in-brahmss-first.mp4
     thumbPath: horn/the-alphorn-call-in-brahmss-first.jpg
-    description: "In the finale of Brahms’s First Symphony, the horn’s call breaks through a dark introduction. It is for horn in C, so the written opening E, D, C, G becomes B, A, G, D. The long notes need to glow to their very end, and the short note must not be clipped."
+    description: "In the finale of Brahms's First Symphony, the horn's call breaks through a dark introduction. It is for horn in C, so the written opening E, D, C, G becomes B, A, G, D. The long notes need to glow to their very end, and the short note must not be clipped."
     practiceSteps:
       - "Play the call while subdividing every long note in your head."
       - "Repeat it at a broad forte, with no edge in the tone."
@@ -945,13 +945,13 @@ lessons:
       noteValue: eighth
   - id: horn-till-eulenspiegels-horn-call
     instrument: horn
-    title: "Till Eulenspiegel’s horn call"
+    title: "Till Eulenspiegel's horn call"
     level: advanced
     category: repertoire
     order: 15
     videoPath: horn/till-eulenspiegels-horn-call.mp4
     thumbPath: horn/till-eulenspiegels-horn-call.jpg
-    description: "Richard Strauss’s joker enters with a figure that starts in a different part of the bar each time it repeats. The call then tumbles down to the bottom of the horn. Exact counting creates the joke, and the last low notes must arrive on time."
+    description: "Richard Strauss's joker enters with a figure that starts in a different part of the bar each time it repeats. The call then tumbles down to the bottom of the horn. Exact counting creates the joke, and the last low notes must arrive on time."
     practiceSteps:
       - "Speak the call against a steady 6/8 pulse."
       - "Learn the descent backwards, adding one note at a time before the final low C."
@@ -989,14 +989,14 @@ lessons:
     order: 17
     videoPath: horn/rips-and-brassy-cuivre.mp4
     thumbPath: horn/rips-and-brassy-cuivre.jpg
-    description: "A rip sweeps through the harmonics between two notes, and it sounds richest on a long fingering. Cuivré asks for a brassy edge, made with faster air rather than extra pressure. Both are loud, so keep the work brief and the bell away from anyone’s ears."
+    description: "A rip sweeps through the harmonics between two notes, and it sounds richest on a long fingering. Cuivré asks for a brassy edge, made with faster air rather than extra pressure. Both are loud, so keep the work brief and the bell away from anyone's ears."
     practiceSteps:
       - "Slur slowly from middle C to the C above on the F side, sounding every harmonic."
       - "Compress the sweep into one beat and land firmly on the top note."
       - "Play a few short brassy Gs, then recover with soft, round ones."
   - id: horn-ravels-pavane-for-horn-in-g
     instrument: horn
-    title: "Ravel’s Pavane for horn in G"
+    title: "Ravel's Pavane for horn in G"
     level: advanced
     category: repertoire
     order: 18
@@ -1020,7 +1020,7 @@ lessons:
     order: 19
     videoPath: horn/playing-as-one-of-four-horns.mp4
     thumbPath: horn/playing-as-one-of-four-horns.jpg
-    description: "Traditionally the first and third horns play high, and the second and fourth low. A section sounds richest when the low parts are generous and everyone copies the first horn’s starts and releases. Breathing together does more for ensemble than watching does."
+    description: "Traditionally the first and third horns play high, and the second and fourth low. A section sounds richest when the low parts are generous and everyone copies the first horn's starts and releases. Breathing together does more for ensemble than watching does."
     practiceSteps:
       - "Record the lowest line of a four-part chorale with a full tone."
       - "Play each upper line against it, adjusting thirds with your hand."
@@ -1052,13 +1052,13 @@ lessons:
       noteValue: eighth
   - id: horn-siegfrieds-horn-call
     instrument: horn
-    title: "Siegfried’s horn call"
+    title: "Siegfried's horn call"
     level: advanced
     category: repertoire
     order: 21
     videoPath: horn/siegfrieds-horn-call.mp4
     thumbPath: horn/siegfrieds-horn-call.jpg
-    description: "Wagner’s hero plays this call alone, so you supply the pulse, the drama and the silences. It gathers speed and ends on top C. Keep the early phrases easy and ringing, or there will be nothing left for the finish."
+    description: "Wagner's hero plays this call alone, so you supply the pulse, the drama and the silences. It gathers speed and ends on top C. Keep the early phrases easy and ringing, or there will be nothing left for the finish."
     practiceSteps:
       - "Play the opening figure at mezzo forte until its lilt is secure."
       - "Rehearse the acceleration an octave lower, marking where each new speed begins."

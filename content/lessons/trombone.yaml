@@ -21,7 +21,7 @@ lessons:
     order: 2
     videoPath: trombone/first-position-first-sound.mp4
     thumbPath: trombone/first-position-first-sound.jpg
-    description: "First position means that the slide is all the way in. Bring your lips together as if saying ‘m’, then blow so that they buzz. Aim for the F on the fourth line; if a lower note comes out, it is B♭, and slightly faster air will lift it."
+    description: 'First position means that the slide is all the way in. Bring your lips together as if saying "m", then blow so that they buzz. Aim for the F on the fourth line; if a lower note comes out, it is B♭, and slightly faster air will lift it.'
     practiceSteps:
       - "Buzz a steady note on the mouthpiece with your cheeks in."
       - "Twist the mouthpiece gently into the trombone without tapping it."
@@ -42,7 +42,7 @@ lessons:
     description: "This tune steps down from A in second position, through G in fourth, to F in first. Second is a short way out from first, and fourth puts the slide brace a little beyond the bell. G and A are higher than F even though the slide goes out, so buzz a little higher for them."
     practiceSteps:
       - "Sing the opening while moving the slide silently: 2, 4, 1, 4, 2, 2, 2."
-      - "Play the first three bars slowly, whispering ‘tah’ to start each note."
+      - 'Play the first three bars slowly, whispering "tah" to start each note.'
       - "Play the whole song, staying on A where the tune would jump higher."
   - id: trombone-third-and-fourth-without-the-bell
     instrument: trombone
@@ -70,7 +70,7 @@ lessons:
     order: 5
     videoPath: trombone/reaching-sixth-position-for-c.mp4
     thumbPath: trombone/reaching-sixth-position-for-c.jpg
-    description: "Second-space C is in sixth position, close to a full arm’s length for many players. Let your shoulder and wrist extend, and never let go of the brace. If you cannot reach yet, go as far as is comfortable, or use first position with the trigger if you have one."
+    description: "Second-space C is in sixth position, close to a full arm's length for many players. Let your shoulder and wrist extend, and never let go of the brace. If you cannot reach yet, go as far as is comfortable, or use first position with the trigger if you have one."
     practiceSteps:
       - "Glide from D in fourth out to C and listen for where it matches a keyboard."
       - "Play D, C, then low B♭ in first, stopping the sound while you move."
@@ -88,7 +88,7 @@ lessons:
     order: 6
     videoPath: trombone/jingle-bells-from-first-to-sixth.mp4
     thumbPath: trombone/jingle-bells-from-first-to-sixth.jpg
-    description: "The chorus starts on D and uses the five notes from low B♭ to F. On the words ‘jingle all the way’, the slide goes 4, 1, 1, 6, 4. Move early and quickly, and keep the bell still while your arm travels."
+    description: 'The chorus starts on D and uses the five notes from low B♭ to F. On the words "jingle all the way", the slide goes 4, 1, 1, 6, 4. Move early and quickly, and keep the bell still while your arm travels.'
     practiceSteps:
       - "Play the repeated Ds with a clear tongue on one breath."
       - "Loop D, F, B♭, C, D slowly until the long reach is reliable."
@@ -121,7 +121,7 @@ lessons:
     thumbPath: trombone/tongue-and-slide-arrive-together.jpg
     description: "A smear between tongued notes means that the slide was still travelling when the note began. Stay in position for the whole of each note, then move in an instant. Your tongue and your wrist should feel like one action."
     practiceSteps:
-      - "Say ‘tah’ as you move silently between first and third on a steady beat."
+      - 'Say "tah" as you move silently between first and third on a steady beat.'
       - "Play F, E♭, D, C in half notes and listen for scoops."
       - "Play the same notes as quarter notes, going down and up."
   - id: trombone-go-tell-aunt-rhody-cleanly
@@ -147,7 +147,7 @@ lessons:
     thumbPath: trombone/looking-after-the-slide.jpg
     description: "A good slide moves with almost no effort from your fingers. Old lubricant collects dirt, so wipe it off before adding more. The thicker ends of the inner tubes, called the stockings, are where it is needed most."
     practiceSteps:
-      - "With an adult’s help if you need it, remove the outer slide and wipe the inner tubes with a soft cloth."
+      - "With an adult's help if you need it, remove the outer slide and wipe the inner tubes with a soft cloth."
       - "Add a little slide lubricant to the stockings, refit the slide and mist with water if the label says so."
       - "Empty the water key, lock the slide and put the trombone in its case."
   - id: trombone-the-b-flat-scale-position-by-position
@@ -180,7 +180,7 @@ lessons:
     thumbPath: trombone/london-bridge-on-the-beat.jpg
     description: "Begin on F and the tune runs F, G, F, E♭, D, E♭, F. Its first note is dotted, so the G is short and the slide has to go out and back smartly. Count carefully so that the slide follows the rhythm rather than setting it."
     practiceSteps:
-      - "Clap the dotted opening while counting ‘1 and 2 and’."
+      - 'Clap the dotted opening while counting "1 and 2 and".'
       - "Play F, G, F in that rhythm five times."
       - "Play the song, preparing for the last skips from C to F and D to B♭."
   - id: trombone-three-notes-in-one-position
@@ -191,7 +191,7 @@ lessons:
     order: 13
     videoPath: trombone/three-notes-in-one-position.mp4
     thumbPath: trombone/three-notes-in-one-position.jpg
-    description: "Low B♭, F and upper B♭ all live in first position, and each other position has a similar family. Moving between them without the tongue is called a lip slur. Think ‘ah’ for lower notes and ‘ee’ for higher ones, with your head still."
+    description: 'Low B♭, F and upper B♭ all live in first position, and each other position has a similar family. Moving between them without the tongue is called a lip slur. Think "ah" for lower notes and "ee" for higher ones, with your head still.'
     practiceSteps:
       - "Slur F, low B♭, F in first, then the same shape in second and third."
       - "Slur from F up to B♭ and back."
@@ -254,13 +254,13 @@ lessons:
       dynamic: mf
   - id: trombone-legato-with-a-soft-dah
     instrument: trombone
-    title: "Legato with a soft ‘dah’"
+    title: 'Legato with a soft "dah"'
     level: beginner
     category: technique
     order: 17
     videoPath: trombone/legato-with-a-soft-dah.mp4
     thumbPath: trombone/legato-with-a-soft-dah.jpg
-    description: "Other instruments can slur without the tongue, but on trombone that often makes a glissando. A very soft ‘dah’ hides the slide change while the air carries on. Slow music needs just as quick a slide as fast music."
+    description: 'Other instruments can slur without the tongue, but on trombone that often makes a glissando. A very soft "dah" hides the slide change while the air carries on. Slow music needs just as quick a slide as fast music.'
     practiceSteps:
       - "Play four joined Fs, barely brushing each with the tongue."
       - "Use the same stroke on F, E♭, D, E♭, F."
@@ -283,7 +283,7 @@ lessons:
     description: "This old American song begins F, B♭, A, B♭, C, G, C. The new note is middle C, in third position on the ledger line above the staff. Let the melody flow as if you were singing the words on one breath."
     practiceSteps:
       - "Step up A, B♭, C with faster air for the C."
-      - "Play the first four bars on ‘dah’, taking care over the drop to G."
+      - 'Play the first four bars on "dah", taking care over the drop to G.'
       - "Hold middle C, then play the phrase again with that tone."
     exercise:
       kind: longTone
@@ -301,7 +301,7 @@ lessons:
     description: "Under low B♭ you will find A in second, A♭ in third and G in fourth. Lower your jaw and blow as though misting a window. If the note jumps upwards, your lips are probably too tight in the middle."
     practiceSteps:
       - "Glide from low B♭ out to G without losing the buzz."
-      - "Tongue each of the four notes with a round ‘toh’."
+      - 'Tongue each of the four notes with a round "toh".'
       - "Hold bottom-line G, keeping it as strong as the B♭."
     exercise:
       kind: longTone
@@ -421,7 +421,7 @@ lessons:
     order: 5
     videoPath: trombone/natural-slurs-in-e-flat-major.mp4
     thumbPath: trombone/natural-slurs-in-e-flat-major.jpg
-    description: "When a slur crosses from one partial to another, you can often leave out the tongue. Going up while the slide goes out, as from F to G, is always clean. When both notes are on one partial, as with G to A♭, you still need ‘dah’."
+    description: 'When a slur crosses from one partial to another, you can often leave out the tongue. Going up while the slide goes out, as from F to G, is always clean. When both notes are on one partial, as with G to A♭, you still need "dah".'
     practiceSteps:
       - "Play E♭ major with no tongue and note which steps smear."
       - "Add the soft tongue to those steps alone."
@@ -481,7 +481,7 @@ lessons:
       noteValue: eighth
   - id: trombone-sousas-stars-and-stripes-forever
     instrument: trombone
-    title: "Sousa’s Stars and Stripes Forever"
+    title: "Sousa's Stars and Stripes Forever"
     level: intermediate
     category: repertoire
     order: 9
@@ -532,13 +532,13 @@ lessons:
       noteValue: quarter
   - id: trombone-wagners-pilgrims-chorus
     instrument: trombone
-    title: "Wagner’s Pilgrims’ Chorus"
+    title: "Wagner's Pilgrims' Chorus"
     level: intermediate
     category: repertoire
     order: 12
     videoPath: trombone/wagners-pilgrims-chorus.mp4
     thumbPath: trombone/wagners-pilgrims-chorus.jpg
-    description: "In the Tannhäuser overture, the trombones proclaim the pilgrims’ hymn through rushing strings. The sound should be noble and sustained, with no dip between notes. Its triplets need to fill the whole beat."
+    description: "In the Tannhäuser overture, the trombones proclaim the pilgrims' hymn through rushing strings. The sound should be noble and sustained, with no dip between notes. Its triplets need to fill the whole beat."
     practiceSteps:
       - "Count the theme in a slow three, speaking the triplets evenly."
       - "Play it at mezzo forte in a comfortable octave, breathing often and fully."
@@ -576,11 +576,11 @@ lessons:
     order: 14
     videoPath: trombone/swing-eighths-and-jazz-tonguing.mp4
     thumbPath: trombone/swing-eighths-and-jazz-tonguing.jpg
-    description: "Swung eighth notes are long-short and smoothly joined, with a little weight on the offbeat. Use ‘doo-dah’ for running notes and a fat ‘daht’ for short ones. Making the rhythm too bouncy is the usual mistake."
+    description: 'Swung eighth notes are long-short and smoothly joined, with a little weight on the offbeat. Use "doo-dah" for running notes and a fat "daht" for short ones. Making the rhythm too bouncy is the usual mistake.'
     practiceSteps:
-      - "Sing a scale on ‘doo-dah’ with a click on beats two and four."
+      - 'Sing a scale on "doo-dah" with a click on beats two and four.'
       - "Play B♭ major in swing, keeping every note connected."
-      - "Invent two-bar phrases on B♭, D♭, E♭, F and A♭ that end with ‘daht’."
+      - 'Invent two-bar phrases on B♭, D♭, E♭, F and A♭ that end with "daht".'
   - id: trombone-ragtime-slides-in-bill-bailey
     instrument: trombone
     title: "Ragtime slides in Bill Bailey"
@@ -589,7 +589,7 @@ lessons:
     order: 15
     videoPath: trombone/ragtime-slides-in-bill-bailey.mp4
     thumbPath: trombone/ragtime-slides-in-bill-bailey.jpg
-    description: "Hughie Cannon’s ragtime song Bill Bailey, from 1902, leaves gaps that invite a trombone’s roar. A true glissando must stay on one partial, so it can span no more than first to seventh position. Plan the starting position first, and spread the slide movement across the whole note."
+    description: "Hughie Cannon's ragtime song Bill Bailey, from 1902, leaves gaps that invite a trombone's roar. A true glissando must stay on one partial, so it can span no more than first to seventh position. Plan the starting position first, and spread the slide movement across the whole note."
     practiceSteps:
       - "Glide from F in sixth up to B♭ in first without a break."
       - "Repeat in tempo, growing louder towards the top."
@@ -602,9 +602,9 @@ lessons:
     order: 16
     videoPath: trombone/a-big-sound-without-the-blare.mp4
     thumbPath: trombone/a-big-sound-without-the-blare.jpg
-    description: "The trombone turns brassy easily, and a tight throat or hard tongue makes it happen too soon. Think of a wider stream of air as you get louder. Point the bell past the music stand and never towards someone’s ear."
+    description: "The trombone turns brassy easily, and a tight throat or hard tongue makes it happen too soon. Think of a wider stream of air as you get louder. Point the bell past the music stand and never towards someone's ear."
     practiceSteps:
-      - "Grow from piano to forte over eight beats on F, keeping an ‘oh’ vowel."
+      - 'Grow from piano to forte over eight beats on F, keeping an "oh" vowel.'
       - "Play four forte notes with the same gentle tongue that you use at mezzo forte."
       - "Hold a full B♭ and listen for a steady, golden tone."
     exercise:
@@ -634,7 +634,7 @@ lessons:
       noteValue: eighth
   - id: trombone-the-chorale-in-brahmss-first
     instrument: trombone
-    title: "The chorale in Brahms’s First"
+    title: "The chorale in Brahms's First"
     level: intermediate
     category: repertoire
     order: 18
@@ -693,9 +693,9 @@ lessons:
     thumbPath: trombone/scarborough-fair-and-slide-vibrato.jpg
     description: "Slide vibrato is a small, even movement either side of the true position. This modal folk song has long notes on which to try it. Start on the D in the staff, remember B natural, and begin each long note straight before warming it."
     practiceSteps:
-      - "Hold G in fourth and rock the slide about a finger’s width each way."
+      - "Hold G in fourth and rock the slide about a finger's width each way."
       - "Play the tune with no vibrato and good legato."
-      - "Add vibrato only at phrase ends, keeping clear of the slide’s stop in first position."
+      - "Add vibrato only at phrase ends, keeping clear of the slide's stop in first position."
   - id: trombone-glissando-up-to-high-b-flat
     instrument: trombone
     title: "Glissando up to high B♭"
@@ -722,9 +722,9 @@ lessons:
     order: 2
     videoPath: trombone/double-tonguing-with-a-moving-slide.mp4
     thumbPath: trombone/double-tonguing-with-a-moving-slide.jpg
-    description: "Alternating ‘tah’ and ‘kah’ soon makes the tongue faster than the arm. The slide can no longer stop at each note, so it must pass through the position just as the syllable sounds. Practise slowly enough to hear the pitch of every ‘kah’."
+    description: 'Alternating "tah" and "kah" soon makes the tongue faster than the arm. The slide can no longer stop at each note, so it must pass through the position just as the syllable sounds. Practise slowly enough to hear the pitch of every "kah".'
     practiceSteps:
-      - "Play a scale using ‘kah’ alone."
+      - 'Play a scale using "kah" alone.'
       - "Double tongue it with four notes per pitch, then two."
       - "Play one note per pitch, keeping the slide in fluid motion."
     exercise:
@@ -736,13 +736,13 @@ lessons:
       noteValue: eighth
   - id: trombone-mozarts-tuba-mirum
     instrument: trombone
-    title: "Mozart’s Tuba mirum"
+    title: "Mozart's Tuba mirum"
     level: advanced
     category: repertoire
     order: 3
     videoPath: trombone/mozarts-tuba-mirum.mp4
     thumbPath: trombone/mozarts-tuba-mirum.jpg
-    description: "In Mozart’s Requiem, the second trombone announces the last judgement and then accompanies the bass singer. The opening B♭ arpeggio is a proclamation, and what follows is lyrical. Keep the flowing eighth notes in time and soft enough for a voice to be heard."
+    description: "In Mozart's Requiem, the second trombone announces the last judgement and then accompanies the bass singer. The opening B♭ arpeggio is a proclamation, and what follows is lyrical. Keep the flowing eighth notes in time and soft enough for a voice to be heard."
     practiceSteps:
       - "Tune the opening B♭, F and D against a held B♭."
       - "Mark natural slurs and legato tonguing in the arpeggios that follow."
@@ -796,7 +796,7 @@ lessons:
       noteValue: eighth
   - id: trombone-saint-saenss-organ-symphony
     instrument: trombone
-    title: "Saint-Saëns’s Organ Symphony"
+    title: "Saint-Saëns's Organ Symphony"
     level: advanced
     category: repertoire
     order: 6
@@ -847,7 +847,7 @@ lessons:
       - "Find another rising line that can be played with the slide only moving outwards."
   - id: trombone-rossinis-william-tell-storm
     instrument: trombone
-    title: "Rossini’s William Tell storm"
+    title: "Rossini's William Tell storm"
     level: advanced
     category: repertoire
     order: 9
@@ -873,7 +873,7 @@ lessons:
     order: 10
     videoPath: trombone/pure-chords-in-a-section-of-three.mp4
     thumbPath: trombone/pure-chords-in-a-section-of-three.jpg
-    description: "Three trombones can tune a chord so exactly that it seems to ring by itself. Above a steady root, the fifth sits a shade high and the major third about 14 cents below the tuner’s centre. A minor third needs to be about 16 cents above it."
+    description: "Three trombones can tune a chord so exactly that it seems to ring by itself. Above a steady root, the fifth sits a shade high and the major third about 14 cents below the tuner's centre. A minor third needs to be about 16 cents above it."
     practiceSteps:
       - "Sustain B♭ on a keyboard and slide D in fourth until the beating stops."
       - "Do the same with D♭ and notice which way you moved."
@@ -891,14 +891,14 @@ lessons:
     order: 11
     videoPath: trombone/triple-tonguing-on-arpeggios.mp4
     thumbPath: trombone/triple-tonguing-on-arpeggios.jpg
-    description: "For quick triplets, use ‘tah-tah-kah’ and keep all three notes the same length. Arpeggios add a change of partial, which is hardest when it falls on the ‘kah’. Make sure that the lips can slur the shape before the tongue joins in."
+    description: 'For quick triplets, use "tah-tah-kah" and keep all three notes the same length. Arpeggios add a change of partial, which is hardest when it falls on the "kah". Make sure that the lips can slur the shape before the tongue joins in.'
     practiceSteps:
       - "Play a triplet on each note of a B♭ major arpeggio."
       - "Slur B♭, D, F above the staff as repeated triplets."
       - "Triple tongue that shape, slowing down whenever the top note splits."
   - id: trombone-rimsky-korsakovs-concerto
     instrument: trombone
-    title: "Rimsky-Korsakov’s Concerto"
+    title: "Rimsky-Korsakov's Concerto"
     level: advanced
     category: repertoire
     order: 12
@@ -942,14 +942,14 @@ lessons:
     order: 14
     videoPath: trombone/lip-trills-above-the-staff.mp4
     thumbPath: trombone/lip-trills-above-the-staff.jpg
-    description: "Trombone trills are made between neighbouring partials, so they work best high up where those lie about a step apart. High F to G can be played around fourth position. Let a small flick of the tongue’s arch drive the change."
+    description: "Trombone trills are made between neighbouring partials, so they work best high up where those lie about a step apart. High F to G can be played around fourth position. Let a small flick of the tongue's arch drive the change."
     practiceSteps:
       - "Find a spot near fourth where high F and G both respond."
       - "Slur between them in eighth notes, triplets and sixteenth notes."
       - "Finish a two-beat trill on a clean held F, then rest."
   - id: trombone-the-solo-in-mahlers-third
     instrument: trombone
-    title: "The solo in Mahler’s Third"
+    title: "The solo in Mahler's Third"
     level: advanced
     category: repertoire
     order: 15
@@ -958,7 +958,7 @@ lessons:
     description: "The first movement gives the trombone a long speech, by turns commanding and grieving. Much of it is built from repeated notes, so rhythm and tone have to carry the meaning. The triplets should feel weighty but never vague."
     practiceSteps:
       - "Hold top-line A at fortissimo with a dark, level sound."
-      - "Speak the first solo’s rhythm while conducting the beat."
+      - "Speak the first solo's rhythm while conducting the beat."
       - "Play it in short sections, with generous rests between the loud phrases."
     exercise:
       kind: longTone
@@ -973,7 +973,7 @@ lessons:
     order: 16
     videoPath: trombone/jaw-vibrato-or-slide-vibrato.mp4
     thumbPath: trombone/jaw-vibrato-or-slide-vibrato.jpg
-    description: "Jaw vibrato, made with a slight ‘yah-yah’, suits most classical solos and works in any position. Slide vibrato has the shimmer of a dance-band ballad. Orchestral chords usually want neither, so you must be able to switch it off."
+    description: 'Jaw vibrato, made with a slight "yah-yah", suits most classical solos and works in any position. Slide vibrato has the shimmer of a dance-band ballad. Orchestral chords usually want neither, so you must be able to switch it off.'
     practiceSteps:
       - "Pulse the jaw on middle C three, four and then five times a beat at 60."
       - "Play one phrase with each kind of vibrato and compare recordings."
@@ -991,14 +991,14 @@ lessons:
     order: 17
     videoPath: trombone/plunger-growl-and-flutter.mp4
     thumbPath: trombone/plunger-growl-and-flutter.jpg
-    description: "A plunger held in the left hand opens and closes over the bell to make vowel sounds. Rest the heel of that hand on the rim so that it helps support the trombone. Add a rolled ‘r’ for flutter tongue, or hum as you play for a growl."
+    description: 'A plunger held in the left hand opens and closes over the bell to make vowel sounds. Rest the heel of that hand on the rim so that it helps support the trombone. Add a rolled "r" for flutter tongue, or hum as you play for a growl.'
     practiceSteps:
       - "Using a clean plunger mute, practise opening and closing while seated."
-      - "Play ‘wah’ on F, starting closed and opening after the note begins."
+      - 'Play "wah" on F, starting closed and opening after the note begins.'
       - "Make a two-bar blues phrase talk, adding flutter to just one note."
   - id: trombone-guilmants-morceau-symphonique
     instrument: trombone
-    title: "Guilmant’s Morceau symphonique"
+    title: "Guilmant's Morceau symphonique"
     level: advanced
     category: repertoire
     order: 18
@@ -1044,9 +1044,9 @@ lessons:
     order: 20
     videoPath: trombone/doodle-tonguing-for-fast-lines.mp4
     thumbPath: trombone/doodle-tonguing-for-fast-lines.jpg
-    description: "Doodle tonguing is a soft kind of double tongue that suits quick jazz lines. Say ‘doo-dle’ and notice that the second sound escapes round the sides of the tongue. It should be smooth rather than crisp, and it works best at a moderate volume."
+    description: 'Doodle tonguing is a soft kind of double tongue that suits quick jazz lines. Say "doo-dle" and notice that the second sound escapes round the sides of the tongue. It should be smooth rather than crisp, and it works best at a moderate volume.'
     practiceSteps:
-      - "Say ‘doo-dle’ continuously while blowing on your hand."
+      - 'Say "doo-dle" continuously while blowing on your hand.'
       - "Play it on the B♭ on top of the staff until both halves are equally clear."
       - "Take it through E♭ major in straight, connected eighth notes."
     exercise:
@@ -1058,13 +1058,13 @@ lessons:
       noteValue: eighth
   - id: trombone-ravels-bolero-solo
     instrument: trombone
-    title: "Ravel’s Boléro solo"
+    title: "Ravel's Boléro solo"
     level: advanced
     category: repertoire
     order: 21
     videoPath: trombone/ravels-bolero-solo.mp4
     thumbPath: trombone/ravels-bolero-solo.jpg
-    description: "The trombone’s turn in Boléro begins on high B♭ after a long wait and climbs to the D♭ above. Ravel marks glissandos, so choose positions that keep each on one partial. The style is relaxed, but the rhythm must fit the side drum exactly."
+    description: "The trombone's turn in Boléro begins on high B♭ after a long wait and climbs to the D♭ above. Ravel marks glissandos, so choose positions that keep each on one partial. The style is relaxed, but the rhythm must fit the side drum exactly."
     practiceSteps:
       - "Learn the solo an octave lower with a strict pulse."
       - "Work out the glissandos at pitch, a few notes at a time."

@@ -24,7 +24,7 @@ lessons:
     description: "Tuba notes come from a slow, floppy vibration in the middle of the lips, with the corners gently firm. With no valves down you will probably find F, just below the staff, or the B♭ beneath it. Either is a good start. The notes and fingerings in this course are for a BB♭ tuba, so ask a teacher for the matching ones if yours is in E♭, C or F."
     practiceSteps:
       - "Flutter your lips like a horse, then do the same into the mouthpiece."
-      - "Put the mouthpiece in with a light twist and blow a warm ‘hoh’ with no valves down."
+      - 'Put the mouthpiece in with a light twist and blow a warm "hoh" with no valves down.'
       - "Listen to F and match it for four seconds, resting between tries."
     exercise:
       kind: longTone
@@ -52,7 +52,7 @@ lessons:
     order: 4
     videoPath: tuba/filling-up-for-a-big-instrument.mp4
     thumbPath: tuba/filling-up-for-a-big-instrument.jpg
-    description: "A tuba uses air faster than almost any other instrument, so frequent breaths are normal. Breathe in through your mouth with a quiet ‘oh’ and let your ribs and belly expand. A hissing breath means that your tongue or teeth are in the way."
+    description: 'A tuba uses air faster than almost any other instrument, so frequent breaths are normal. Breathe in through your mouth with a quiet "oh" and let your ribs and belly expand. A hissing breath means that your tongue or teeth are in the way.'
     practiceSteps:
       - "Seated, breathe in for two counts and out for four, three times, stopping if you feel dizzy."
       - "Blow on your palm and make the air feel warm and wide."
@@ -64,15 +64,15 @@ lessons:
       dynamic: mf
   - id: tuba-starting-notes-with-toh
     instrument: tuba
-    title: "Starting notes with ‘toh’"
+    title: 'Starting notes with "toh"'
     level: beginner
     category: technique
     order: 5
     videoPath: tuba/starting-notes-with-toh.mp4
     thumbPath: tuba/starting-notes-with-toh.jpg
-    description: "The tongue releases the air; it does not make the note. Touch its tip behind your top teeth and drop it as you say ‘toh’, which leaves plenty of room in your mouth for a deep sound."
+    description: 'The tongue releases the air; it does not make the note. Touch its tip behind your top teeth and drop it as you say "toh", which leaves plenty of room in your mouth for a deep sound.'
     practiceSteps:
-      - "Whisper four ‘toh’ sounds on one unbroken breath."
+      - 'Whisper four "toh" sounds on one unbroken breath.'
       - "Play four quarter notes on F without letting your jaw chew."
       - "Tongue four notes each on E♭, D, C and low B♭."
   - id: tuba-ode-to-joy-on-five-low-notes
@@ -150,7 +150,7 @@ lessons:
     description: "A gurgle means that water has collected in the tubing, and a slow valve usually needs oil. Piston valves go back in only one way, so lift one at a time without turning it. If you have rotary valves, ask a teacher or repairer to show you the oiling points."
     practiceSteps:
       - "Open each water key over a cloth and blow through without buzzing."
-      - "With an adult’s help if you need it, add a few drops of valve oil and work the valves."
+      - "With an adult's help if you need it, add a few drops of valve oil and work the valves."
       - "Rinse the mouthpiece, wash your hands and lay the tuba safely in its case."
   - id: tuba-slurring-between-open-notes
     instrument: tuba
@@ -160,7 +160,7 @@ lessons:
     order: 11
     videoPath: tuba/slurring-between-open-notes.mp4
     thumbPath: tuba/slurring-between-open-notes.jpg
-    description: "Low B♭, F and upper B♭ are all open, and a lip slur joins them without the tongue. Think ‘oh’ for the lower note and ‘oo’ for the higher one. The air must keep moving through the change."
+    description: 'Low B♭, F and upper B♭ are all open, and a lip slur joins them without the tongue. Think "oh" for the lower note and "oo" for the higher one. The air must keep moving through the change.'
     practiceSteps:
       - "Slide between a low and a high buzz on the mouthpiece."
       - "Slur from F down to low B♭ and back in slow half notes."
@@ -260,7 +260,7 @@ lessons:
     order: 17
     videoPath: tuba/eighth-notes-that-stay-on-time.mp4
     thumbPath: tuba/eighth-notes-that-stay-on-time.jpg
-    description: "Low notes take a moment to speak, so tuba players easily fall behind. Breathe in time during the beat before you play, and count ‘1 and 2 and’ even through long notes. Use a lighter tongue as the notes get quicker."
+    description: 'Low notes take a moment to speak, so tuba players easily fall behind. Breathe in time during the beat before you play, and count "1 and 2 and" even through long notes. Use a lighter tongue as the notes get quicker.'
     practiceSteps:
       - "Clap eighth notes against a metronome at 60."
       - "Play two eighth notes on each step of B♭ major."
@@ -331,7 +331,7 @@ lessons:
     order: 21
     videoPath: tuba/in-the-hall-of-the-mountain-king.mp4
     thumbPath: tuba/in-the-hall-of-the-mountain-king.jpg
-    description: "Grieg’s tune creeps in on low instruments and grows into a chase. Try it in G minor, beginning on low G and climbing through A, B♭, C and D. Short, quiet notes still need enough air to have a clear pitch."
+    description: "Grieg's tune creeps in on low instruments and grows into a chase. Try it in G minor, beginning on low G and climbing through A, B♭, C and D. Short, quiet notes still need enough air to have a clear pitch."
     practiceSteps:
       - "Play G natural minor, remembering B♭ and E♭."
       - "Tiptoe through G, A, B♭, C, D, B♭, D in separated notes."
@@ -385,7 +385,7 @@ lessons:
       noteValue: quarter
   - id: tuba-the-bass-of-pachelbels-canon
     instrument: tuba
-    title: "The bass of Pachelbel’s Canon"
+    title: "The bass of Pachelbel's Canon"
     level: intermediate
     category: repertoire
     order: 3
@@ -449,7 +449,7 @@ lessons:
     order: 6
     videoPath: tuba/march-bass-the-washington-post.mp4
     thumbPath: tuba/march-bass-the-washington-post.jpg
-    description: "Sousa’s march is in 6/8, felt as two beats in a bar. The bass mostly marks those beats, so equal note lengths matter as much as tempo. End each note by stopping the air, since a tongue stop adds a thud."
+    description: "Sousa's march is in 6/8, felt as two beats in a bar. The bass mostly marks those beats, so equal note lengths matter as much as tempo. End each note by stopping the air, since a tongue stop adds a thud."
     practiceSteps:
       - "Alternate B♭ and F at 100, leaving a little space after each note."
       - "Play one strain of the tuba part while counting three eighth notes inside each beat."
@@ -494,7 +494,7 @@ lessons:
       noteValue: eighth
   - id: tuba-a-waltz-for-saint-saenss-elephant
     instrument: tuba
-    title: "A waltz for Saint-Saëns’s Elephant"
+    title: "A waltz for Saint-Saëns's Elephant"
     level: intermediate
     category: repertoire
     order: 9
@@ -522,8 +522,8 @@ lessons:
     thumbPath: tuba/soft-entrances-that-speak.jpg
     description: "A quiet note fails when you hold the air back and then push. Breathe in tempo and turn the air straight round, with the lips already close enough to vibrate. Starting without the tongue shows whether the air is doing its job."
     practiceSteps:
-      - "Begin five soft Fs with ‘hoh’, removing the mouthpiece from your lips between them."
-      - "Add the lightest ‘doh’ to the same start."
+      - 'Begin five soft Fs with "hoh", removing the mouthpiece from your lips between them.'
+      - 'Add the lightest "doh" to the same start.'
       - "Count four silent beats and enter on a soft low B♭."
     exercise:
       kind: longTone
@@ -545,7 +545,7 @@ lessons:
       - "Play each set in eighth notes, keeping the lowest note as smooth as the rest."
   - id: tuba-dvoraks-largo-as-a-tuba-song
     instrument: tuba
-    title: "Dvořák’s Largo as a tuba song"
+    title: "Dvořák's Largo as a tuba song"
     level: intermediate
     category: repertoire
     order: 12
@@ -601,7 +601,7 @@ lessons:
       noteValue: eighth
   - id: tuba-the-opening-of-holsts-first-suite
     instrument: tuba
-    title: "The opening of Holst’s First Suite"
+    title: "The opening of Holst's First Suite"
     level: intermediate
     category: repertoire
     order: 15
@@ -638,7 +638,7 @@ lessons:
     order: 17
     videoPath: tuba/octave-leaps-in-g-major.mp4
     thumbPath: tuba/octave-leaps-in-g-major.jpg
-    description: "Bass lines often jump an octave, and there is no time to reset the mouthpiece. Keep contact with the rim and let the jaw and vowel change, from ‘aw’ below to ‘oo’ above. Blow into the lower note so that it is not late."
+    description: 'Bass lines often jump an octave, and there is no time to reset the mouthpiece. Keep contact with the rim and let the jaw and vowel change, from "aw" below to "oo" above. Blow into the lower note so that it is not late.'
     practiceSteps:
       - "Play low G and the G above, both on 1 and 2, in half notes."
       - "Leap the octave on each note from G up to D."
@@ -662,7 +662,7 @@ lessons:
     practiceSteps:
       - "Play roots for four bars of B♭, two of E♭, two of B♭, two of F and two of B♭."
       - "Walk B♭, D, F, G, then move that shape to E♭ and F."
-      - "Play twelve bars with long ‘doom’ notes and a slight lean on beats two and four."
+      - 'Play twelve bars with long "doom" notes and a slight lean on beats two and four.'
   - id: tuba-reaching-the-top-of-the-staff
     instrument: tuba
     title: "Reaching the top of the staff"
@@ -759,13 +759,13 @@ lessons:
       dynamic: mf
   - id: tuba-wagners-meistersinger-prelude
     instrument: tuba
-    title: "Wagner’s Meistersinger Prelude"
+    title: "Wagner's Meistersinger Prelude"
     level: advanced
     category: repertoire
     order: 3
     videoPath: tuba/wagners-meistersinger-prelude.mp4
     thumbPath: tuba/wagners-meistersinger-prelude.jpg
-    description: "Where Wagner combines his themes, the tuba carries the masters’ march underneath the orchestra. It needs to be broad and clearly spoken without becoming heavy. Keep the eighth notes moving, especially after a long note or a breath."
+    description: "Where Wagner combines his themes, the tuba carries the masters' march underneath the orchestra. It needs to be broad and clearly spoken without becoming heavy. Keep the eighth notes moving, especially after a long note or a breath."
     practiceSteps:
       - "Play C major from low C with a sustained, marked stroke."
       - "Practise the solo with every long note divided into eighth notes."
@@ -785,22 +785,22 @@ lessons:
     order: 4
     videoPath: tuba/pedal-b-flat-and-false-tones.mp4
     thumbPath: tuba/pedal-b-flat-and-false-tones.jpg
-    description: "Pedal B♭, an octave under your usual low B♭, is the fundamental of the open tube. Many tubas also give a ‘false tone’ near low E♭ with no valves down, and adding valves lowers it. Both need a very loose centre to the lips and unhurried air."
+    description: 'Pedal B♭, an octave under your usual low B♭, is the fundamental of the open tube. Many tubas also give a "false tone" near low E♭ with no valves down, and adding valves lowers it. Both need a very loose centre to the lips and unhurried air.'
     practiceSteps:
       - "Relax down from open low B♭ and look for the false E♭."
       - "Add valves to descend by half steps, breathing normally between tries."
       - "Try the open pedal for a few seconds, then return to the middle register."
   - id: tuba-double-tonguing-with-doh-goh
     instrument: tuba
-    title: "Double tonguing with ‘doh-goh’"
+    title: 'Double tonguing with "doh-goh"'
     level: advanced
     category: technique
     order: 5
     videoPath: tuba/double-tonguing-with-doh-goh.mp4
     thumbPath: tuba/double-tonguing-with-doh-goh.jpg
-    description: "The back of the tongue can start notes too, which lets you alternate two syllables at speed. On tuba, ‘doh-goh’ interrupts the air less than ‘tee-kee’. The ‘goh’ is weaker at first, so give it most of the practice."
+    description: 'The back of the tongue can start notes too, which lets you alternate two syllables at speed. On tuba, "doh-goh" interrupts the air less than "tee-kee". The "goh" is weaker at first, so give it most of the practice.'
     practiceSteps:
-      - "Play eight slow Fs using only ‘goh’."
+      - 'Play eight slow Fs using only "goh".'
       - "Alternate the syllables until a recording cannot tell them apart."
       - "Double tongue B♭ major, first with two notes per pitch and then with one."
     exercise:
@@ -812,16 +812,16 @@ lessons:
       noteValue: eighth
   - id: tuba-mahlers-frere-jacques-in-minor
     instrument: tuba
-    title: "Mahler’s Frère Jacques in minor"
+    title: "Mahler's Frère Jacques in minor"
     level: advanced
     category: repertoire
     order: 6
     videoPath: tuba/mahlers-frere-jacques-in-minor.mp4
     thumbPath: tuba/mahlers-frere-jacques-in-minor.jpg
-    description: "In the slow movement of Mahler’s First Symphony, the tuba joins a hushed round in D minor. The difficulty is restraint: a smooth line, an exact pulse and no swelling on single notes. Match the mood of the double bass that begins it."
+    description: "In the slow movement of Mahler's First Symphony, the tuba joins a hushed round in D minor. The difficulty is restraint: a smooth line, an exact pulse and no swelling on single notes. Match the mood of the double bass that begins it."
     practiceSteps:
       - "Play D natural minor as quietly as you can with a clear tone."
-      - "Imagine the timpani’s steady tread for two bars before you enter."
+      - "Imagine the timpani's steady tread for two bars before you enter."
       - "Record the solo and listen for any note that sticks out."
     exercise:
       kind: scale
@@ -876,7 +876,7 @@ lessons:
     order: 9
     videoPath: tuba/ride-of-the-valkyries-from-below.mp4
     thumbPath: tuba/ride-of-the-valkyries-from-below.jpg
-    description: "Wagner’s 9/8 figure loses its gallop if the dotted rhythm relaxes. Put the weight on the first note of each dotted group and keep the short note audible. Releasing the long notes a little early buys the air for the next figure."
+    description: "Wagner's 9/8 figure loses its gallop if the dotted rhythm relaxes. Put the weight on the first note of each dotted group and keep the short note audible. Releasing the long notes a little early buys the air for the next figure."
     practiceSteps:
       - "Speak the rhythm over a click that marks all the eighth notes."
       - "Play it on one pitch, then on the notes of a B major arpeggio."
@@ -934,7 +934,7 @@ lessons:
     order: 12
     videoPath: tuba/fafner-the-dragon-in-siegfried.mp4
     thumbPath: tuba/fafner-the-dragon-in-siegfried.jpg
-    description: "Wagner paints the sleeping dragon with slow, coiling lines at the bottom of the tuba. The menace comes from clear pitches and controlled swells rather than sheer volume. You will need many breaths, so make them part of the creature’s character."
+    description: "Wagner paints the sleeping dragon with slow, coiling lines at the bottom of the tuba. The menace comes from clear pitches and controlled swells rather than sheer volume. You will need many breaths, so make them part of the creature's character."
     practiceSteps:
       - "Learn a phrase from the Act 2 prelude an octave higher."
       - "Return to the written octave and check each note against a keyboard."
@@ -952,7 +952,7 @@ lessons:
     order: 13
     videoPath: tuba/fortissimo-that-supports-the-brass.mp4
     thumbPath: tuba/fortissimo-that-supports-the-brass.jpg
-    description: "A tuba that turns harsh stops sounding like a bass and leaves the chord without a floor. Keep the jaw open and the start of the note simple, letting the quantity of air create the volume. Work in short bursts, and use musicians’ earplugs in a small room."
+    description: "A tuba that turns harsh stops sounding like a bass and leaves the chord without a floor. Keep the jaw open and the start of the note simple, letting the quantity of air create the volume. Work in short bursts, and use musicians' earplugs in a small room."
     practiceSteps:
       - "Play low B♭ at mezzo forte and remember its colour."
       - "Go up one dynamic at a time, stepping back when the colour changes."
@@ -973,7 +973,7 @@ lessons:
     description: "Fast low notes have very few vibrations in which to show their pitch. Playing them shorter only makes more noise, so keep them long and let a precise tongue separate them. The valves must be fully down before each note begins."
     practiceSteps:
       - "Slur from low F up to C and back until every pitch is audible."
-      - "Add a firm ‘doh’ without shortening the notes."
+      - 'Add a firm "doh" without shortening the notes.'
       - "Play the chromatic scale, raising the tempo only after three clear runs."
     exercise:
       kind: scale
@@ -984,7 +984,7 @@ lessons:
       noteValue: eighth
   - id: tuba-berliozs-hungarian-march
     instrument: tuba
-    title: "Berlioz’s Hungarian March"
+    title: "Berlioz's Hungarian March"
     level: advanced
     category: repertoire
     order: 15
@@ -1035,7 +1035,7 @@ lessons:
       - "Slide the voice slowly until the chord stops pulsing."
   - id: tuba-bachs-first-cello-suite-sarabande
     instrument: tuba
-    title: "Bach’s First Cello Suite: Sarabande"
+    title: "Bach's First Cello Suite: Sarabande"
     level: advanced
     category: repertoire
     order: 18
@@ -1081,7 +1081,7 @@ lessons:
     order: 20
     videoPath: tuba/triple-tonguing-for-bass-runs.mp4
     thumbPath: tuba/triple-tonguing-for-bass-runs.jpg
-    description: "Fast triplets can be tongued ‘doh-doh-goh’ or ‘doh-goh-doh’. Choose one and keep it until it is automatic. The usual fault is a small gap after each group, so aim the third note at the next beat."
+    description: 'Fast triplets can be tongued "doh-doh-goh" or "doh-goh-doh". Choose one and keep it until it is automatic. The usual fault is a small gap after each group, so aim the third note at the next beat.'
     practiceSteps:
       - "Speak continuous triplets with a metronome at 80."
       - "Play one triplet on every note of E♭ major."
@@ -1094,7 +1094,7 @@ lessons:
     order: 21
     videoPath: tuba/bydo-the-ox-cart-on-a-big-tuba.mp4
     thumbPath: tuba/bydo-the-ox-cart-on-a-big-tuba.jpg
-    description: "Mussorgsky’s piano piece in G♯ minor pictures a heavy cart rolling past. In Ravel’s orchestration the solo lies so high that players usually take a smaller tuba or a euphonium. On BB♭ tuba, learn it an octave lower and concentrate on its weary, sustained line."
+    description: "Mussorgsky's piano piece in G♯ minor pictures a heavy cart rolling past. In Ravel's orchestration the solo lies so high that players usually take a smaller tuba or a euphonium. On BB♭ tuba, learn it an octave lower and concentrate on its weary, sustained line."
     practiceSteps:
       - "Play G♯ natural minor slowly, with every note connected."
       - "Sing the melody over a plodding eighth-note pulse."

@@ -10,7 +10,7 @@ export function NoStoreCard() {
   const isGuest = !useAccount()?.email;
   return (
     <Card>
-      <Text variant="strong">Premium isn’t on sale here yet</Text>
+      <Text variant="strong">{"Premium isn't on sale here yet"}</Text>
       <Text color="textMuted">
         If you already have Premium, {isGuest ? "sign in to bring it here" : "restore it below"}.
         The free lessons, the tuner and your practice log are yours either way.
