@@ -87,9 +87,12 @@ export function listScoringNotices({
     notices.push(`We heard ${detectedCount} of ${noteResults.length} notes as written.`);
   }
   if (intervalSemitones !== 0 && wrapChroma(intervalSemitones) === 0) {
-    const size = Math.abs(intervalSemitones) === SEMITONES_PER_OCTAVE ? "an octave" : "two octaves";
+    const direction = intervalSemitones > 0 ? "higher" : "lower";
+    // Only a shift of one octave is scored as played.
     notices.push(
-      `You played this ${size} ${intervalSemitones > 0 ? "higher" : "lower"} than written, so we scored it there.`,
+      Math.abs(intervalSemitones) === SEMITONES_PER_OCTAVE
+        ? `You played this an octave ${direction} than written, so we scored it there.`
+        : `You played this two octaves ${direction} than written.`,
     );
   }
   if (isClipped) notices.push("That was too loud for the microphone. Move back a step next time.");

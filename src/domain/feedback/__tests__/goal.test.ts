@@ -160,6 +160,12 @@ test("a scale an octave away is reported", () => {
   ]);
 });
 
+test("a scale two octaves away is not said to be scored there", () => {
+  expect(listScoringNotices(createPerformance({ intervalSemitones: -24 }))).toEqual([
+    "You played this two octaves lower than written.",
+  ]);
+});
+
 test("a missing note is counted", () => {
   const performance = createPerformance(
     {},
