@@ -16,6 +16,7 @@ import type { ProfileSettings, SessionType } from "@/src/domain/records";
 import { getLocalDate, getLoggedMinutes } from "@/src/domain/time";
 import type { NewAttempt } from "@/src/storage/attempts";
 import type { NewSession } from "@/src/storage/sessions";
+import { createRandom } from "@/src/testing/random";
 
 import { buildSampleAttempt, type SamplePlayer } from "./sampleAttempt";
 
@@ -37,16 +38,6 @@ const MANUAL_ENTRIES: { type: SessionType; minutes: number; note: string }[] = [
   { type: "longTone", minutes: 10, note: "" },
   { type: "etudes", minutes: 25, note: "" },
 ];
-
-/** The Park-Miller generator, so that every load draws the same history. */
-function createRandom(seed: number): () => number {
-  const modulus = 2 ** 31 - 1;
-  let state = seed;
-  return () => {
-    state = (state * 48271) % modulus;
-    return state / modulus;
-  };
-}
 
 /** Rises steadily, and faster in the last week, so that every period shows a gain. */
 function getSkill(daysAgo: number): number {

@@ -43,14 +43,14 @@ export async function runSchedule(seed: number): Promise<ScheduleResult> {
   const isLinked = ({ services }: SimulatedDevice): boolean =>
     isLinkedAccount(services.auth.state.getState().account);
 
-  function editOn({ services }: SimulatedDevice): Promise<void> {
+  function makeEdit({ services }: SimulatedDevice): Promise<void> {
     environment.countEvent("edit");
     editIndex++;
     const now = services.clock.getNow();
     return makeRandomEdit({ scope: getScope(services), now, editIndex, random, history });
   }
 
-  async function syncOn(device: SimulatedDevice): Promise<void> {
+  async function syncDevice(device: SimulatedDevice): Promise<void> {
     if (isLinked(device) && !device.isSyncing) await device.syncWithFaults();
   }
 
@@ -66,7 +66,8 @@ export async function runSchedule(seed: number): Promise<ScheduleResult> {
   const environment: Environment = {
     random,
     deliveredPushes: [],
-    actInFlight: (device) => (random.isBelow(0.7) ? editOn(device) : syncOn(random.pick(devices))),
+    actInFlight: (device) =>
+      random.isBelow(0.7) ? makeEdit(device) : syncDevice(random.pick(devices)),
     countEvent: (name) => void (eventCounts[name] = (eventCounts[name] ?? 0) + 1),
   };
 
@@ -90,8 +91,8 @@ export async function runSchedule(seed: number): Promise<ScheduleResult> {
 
   const restart = (device: SimulatedDevice): Promise<void> => device.restart();
   const steps = [
-    ...Array(8).fill(editOn),
-    ...Array(6).fill(syncOn),
+    ...Array(8).fill(makeEdit),
+    ...Array(6).fill(syncDevice),
     repeatPush,
     restart,
     linkGuest,

@@ -9,7 +9,7 @@ import { insertSession, type NewSession } from "@/src/storage/sessions";
 import { getScope, syncOnce } from "@/src/testing/accounts";
 import { buildSession, TRUMPET_PROFILE } from "@/src/testing/fixtures";
 
-import { completeSetup, getButton, getText, openTab, type Player } from "./app";
+import { completeSetup, getButton, getText, openDevMenu, openTab, type Player } from "./app";
 import { API_URL, createEmail, createSignedInDevice } from "./devices";
 import { readSnapshot, type Snapshot } from "./snapshot";
 
@@ -41,8 +41,7 @@ export async function signInWith(
   provider: "Apple" | "Google",
   email: string,
 ): Promise<void> {
-  await page.getByTestId("dev-menu-handle").dispatchEvent("click");
-  const menu = page.getByRole("dialog", { name: "Dev menu" });
+  const menu = await openDevMenu(page);
   await menu.getByRole("textbox", { name: "Test login" }).fill(email);
   await menu.getByRole("button", { name: "Close" }).click();
   await expect(menu).toBeHidden();

@@ -42,7 +42,7 @@ export async function startAsPremiumGuest(page: Page, player: Player = {}): Prom
   await runDevAction(page, "Buy premium");
 }
 
-async function openDevMenu(page: Page): Promise<Locator> {
+export async function openDevMenu(page: Page): Promise<Locator> {
   // Dispatched, since screenshots hide the handle.
   await page.getByTestId("dev-menu-handle").dispatchEvent("click");
   return page.getByRole("dialog", { name: "Dev menu" });

@@ -3,6 +3,7 @@ import "@/scripts/registerSqlImports";
 import { randomUUID } from "node:crypto";
 
 import { createAppServices, type Adapters, type AppServices } from "@/src/services/appServices";
+import { systemClock } from "@/src/services/clock";
 import { signInAs } from "@/src/testing/accounts";
 import { createTestAdapters } from "@/src/testing/testAdapters";
 
@@ -16,8 +17,9 @@ export function createEmail(): string {
 
 /** The app's services in Node, on an in-memory database, against the real server. */
 export async function createDevice(overrides: Partial<Adapters> = {}): Promise<AppServices> {
-  const clock = { getNow: () => new Date() };
-  return createAppServices(await createTestAdapters({ apiBaseUrl: API_URL, clock, ...overrides }));
+  return createAppServices(
+    await createTestAdapters({ apiBaseUrl: API_URL, clock: systemClock, ...overrides }),
+  );
 }
 
 export async function createSignedInDevice(

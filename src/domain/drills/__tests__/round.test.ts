@@ -7,16 +7,15 @@ import {
   TRANSPOSITIONS,
 } from "@/src/domain/music/instruments";
 import { getMidi } from "@/src/domain/music/notes";
+import { createRandom } from "@/src/testing/random";
 
 import { createConcertPitchQuestion } from "../concertPitchQuestion";
 import { createKeySignatureQuestion } from "../keySignatureQuestion";
 import { describeStaffPosition } from "../noteNameQuestion";
 import { createRound } from "../round";
 
-function createRandom(seed) {
-  let state = seed * 7919 + 1;
-  return () => (state = (state * 48271) % 2147483647) / 2147483647;
-}
+/** Consecutive seeds are spread out, since a small seed makes the first value near 0. */
+const createRoundRandom = (seed) => createRandom(seed * 7919 + 1);
 
 const PLAYERS = TRANSPOSITIONS.flatMap(({ id }) =>
   LEVELS.map((level) => ({ transposition: id, level })),
@@ -25,7 +24,7 @@ const PLAYERS = TRANSPOSITIONS.flatMap(({ id }) =>
 const listQuestions = (kind, players = PLAYERS) =>
   players.flatMap((player, playerIndex) =>
     range(2).flatMap((seed) =>
-      createRound(kind, player, createRandom(playerIndex * 2 + seed)).map((question) => ({
+      createRound(kind, player, createRoundRandom(playerIndex * 2 + seed)).map((question) => ({
         ...question,
         ...player,
       })),
@@ -52,7 +51,7 @@ test("a theory round repeats no question", () => {
   const round = createRound(
     "theory",
     { transposition: "tuba", level: "beginner" },
-    createRandom(1),
+    createRoundRandom(1),
   );
 
   expect(new Set(round.map(({ explanation }) => explanation)).size).toBe(10);
@@ -117,7 +116,11 @@ test("a tuning question's answer matches its tones", () => {
 });
 
 test("an advanced ear round ends on a difference of 5 cents", () => {
-  const round = createRound("ear", { transposition: "horn", level: "advanced" }, createRandom(1));
+  const round = createRound(
+    "ear",
+    { transposition: "horn", level: "advanced" },
+    createRoundRandom(1),
+  );
 
   expect(Math.abs(getCents(round[9]))).toBe(5);
 });
