@@ -3,11 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { Text } from "@/src/components/ui/Text";
-import { useAccount } from "@/src/hooks/useAccount";
+import { useIsLinked } from "@/src/hooks/useAccount";
 
 export function NoStoreCard() {
   const navigation = useNavigation();
-  const isGuest = !useAccount()?.email;
+  const isGuest = !useIsLinked();
   return (
     <Card>
       <Text variant="strong">{"Premium isn't on sale here yet"}</Text>
