@@ -3,7 +3,7 @@ import { min } from "date-fns/min";
 import { set } from "date-fns/set";
 import { subDays } from "date-fns/subDays";
 
-import { formatExerciseTitle, type Exercise } from "@/src/domain/music/exercise";
+import { type Exercise } from "@/src/domain/music/exercise";
 import {
   createDefaultLongTone,
   createDefaultScale,
@@ -14,7 +14,7 @@ import { getChroma } from "@/src/domain/music/notes";
 import { getScaleKey } from "@/src/domain/music/scales";
 import type { ProfileSettings, SessionType } from "@/src/domain/records";
 import { getLocalDate, getLoggedMinutes } from "@/src/domain/time";
-import type { NewAttempt } from "@/src/storage/attempts";
+import { buildAttemptSession, type NewAttempt } from "@/src/storage/attempts";
 import type { NewSession } from "@/src/storage/sessions";
 import { createRandom } from "@/src/testing/random";
 
@@ -66,15 +66,7 @@ function buildDay(
   const attempts = listExercises(profile.transposition, daysAgo).map((exercise, index) =>
     buildSampleAttempt(player, exercise, `${idPrefix}-${index}`, addMinutes(start, 2 * index)),
   );
-  const sessions = attempts.map<NewSession>((attempt) => ({
-    id: attempt.sessionId,
-    date,
-    startedAt: attempt.recordedAt,
-    minutes: getLoggedMinutes(attempt.durationSec),
-    type: attempt.exercise.kind,
-    note: formatExerciseTitle(attempt.exercise),
-    source: "auto",
-  }));
+  const sessions = attempts.map((attempt) => ({ ...buildAttemptSession(attempt), date }));
   if (lesson) {
     sessions.push({
       id: `${idPrefix}-lesson`,

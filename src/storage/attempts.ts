@@ -18,7 +18,7 @@ export function matchAttempts(
   return and(eq(attempts.accountId, accountId), isNull(attempts.deletedAt), ...conditions);
 }
 
-function buildSession(attempt: NewAttempt): NewSession {
+export function buildAttemptSession(attempt: NewAttempt): NewSession {
   return {
     id: attempt.sessionId,
     date: getLocalDate(new Date(attempt.recordedAt)),
@@ -33,7 +33,7 @@ function buildSession(attempt: NewAttempt): NewSession {
 /** Saves the attempt and its practice session together, or neither. */
 export function saveAttempt(scope: AccountScope, attempt: NewAttempt, now: Date): Promise<void> {
   return runInTransaction(scope, async (transaction) => {
-    await insertSession(transaction, buildSession(attempt), now);
+    await insertSession(transaction, buildAttemptSession(attempt), now);
     const syncState = { accountId: scope.accountId, updatedAt: now.toISOString(), isPending: true };
     await transaction.database.insert(attempts).values({ ...attempt, ...syncState });
   });

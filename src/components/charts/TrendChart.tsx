@@ -1,6 +1,6 @@
-import { format } from "date-fns/format";
 import Svg, { Circle, Path } from "react-native-svg";
 
+import { formatDate } from "@/src/domain/progress/dates";
 import { describeScoreTrend, type ScoreTrend } from "@/src/domain/progress/scoreTrends";
 import { useTheme } from "@/src/theme/useTheme";
 
@@ -77,7 +77,7 @@ export function TrendChart({ trend, ...selection }: Props) {
       valueCount={scores.length}
       summary={describeScoreTrend(trend)}
       describeValue={(index) =>
-        `${format(trend.points[index].recordedAt, "EEE d MMM")} · scored ${scores[index]}`
+        `${formatDate(trend.points[index].recordedAt, "EEE d MMM")} · scored ${scores[index]}`
       }
     >
       {renderChart}

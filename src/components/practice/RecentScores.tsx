@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { format } from "date-fns/format";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/src/components/ui/Card";
@@ -7,6 +6,7 @@ import { ListRow } from "@/src/components/ui/ListRow";
 import { ProgressRing } from "@/src/components/ui/ProgressRing";
 import { Text } from "@/src/components/ui/Text";
 import { formatExerciseSettings, formatExerciseTitle } from "@/src/domain/music/exercise";
+import { formatDate } from "@/src/domain/progress/dates";
 import { MAX_SCORE } from "@/src/domain/scoring/constants";
 import { useRecentAttempts } from "@/src/hooks/useAttempts";
 import { spacing } from "@/src/theme/tokens";
@@ -28,8 +28,8 @@ export function RecentScores() {
           <ListRow
             key={id}
             title={formatExerciseTitle(exercise)}
-            subtitle={`${format(recordedAt, "d MMM")} · ${exercise.kind === "scale" ? `${exercise.tempo} BPM` : formatExerciseSettings(exercise)}`}
-            aria-label={`${formatExerciseTitle(exercise)}, scored ${overall} on ${format(recordedAt, "d MMMM")}`}
+            subtitle={`${formatDate(recordedAt, "d MMM")} · ${exercise.kind === "scale" ? `${exercise.tempo} BPM` : formatExerciseSettings(exercise)}`}
+            aria-label={`${formatExerciseTitle(exercise)}, scored ${overall} on ${formatDate(recordedAt, "d MMMM")}`}
             leading={
               <ProgressRing fraction={overall / MAX_SCORE} size={42} strokeWidth={4}>
                 <Text variant="smallBold" allowFontScaling={false}>

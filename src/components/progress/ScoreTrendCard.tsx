@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { format } from "date-fns/format";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -9,6 +8,7 @@ import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { Row } from "@/src/components/ui/Row";
 import { Text } from "@/src/components/ui/Text";
+import { formatDate } from "@/src/domain/progress/dates";
 import {
   describeScoreChange,
   getLatestPoint,
@@ -45,7 +45,7 @@ export function ScoreTrendCard({ trends }: Props) {
       </Row>
       <TrendChart {...selection} trend={trend} />
       <Button
-        label={`See result from ${format(point.recordedAt, "d MMM")}`}
+        label={`See result from ${formatDate(point.recordedAt, "d MMM")}`}
         variant="secondary"
         isCompact
         onPress={() => navigation.navigate("Result", { attemptId: point.id })}

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { format } from "date-fns/format";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { StyleSheet, View } from "react-native";
 
@@ -7,6 +6,7 @@ import { useUndoableDelete } from "@/src/components/manual-log/useUndoableDelete
 import { Badge } from "@/src/components/ui/Badge";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { Touchable } from "@/src/components/ui/Touchable";
+import { formatDate } from "@/src/domain/progress/dates";
 import type { ListedSession } from "@/src/domain/progress/sessionDays";
 import { getSessionTitle } from "@/src/domain/progress/sessionTypes";
 import { formatMinutes } from "@/src/domain/time";
@@ -22,7 +22,7 @@ export function SessionRow({ session, isInGroup }: Props) {
   const { id, source, attempt } = session;
   const title = getSessionTitle(session);
   const minutes = formatMinutes(session.minutes);
-  const detail = source === "auto" ? format(session.startedAt, "HH:mm") : session.note;
+  const detail = source === "auto" ? formatDate(session.startedAt, "HH:mm") : session.note;
   const description = [title, minutes, detail].filter(Boolean).join(", ");
   return (
     <View style={styles.row}>

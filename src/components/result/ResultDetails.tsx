@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import Check from "lucide-react-native/icons/check";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,6 +10,7 @@ import { listScoringNotices } from "@/src/domain/feedback/diagnosis";
 import { buildGoal } from "@/src/domain/feedback/goal";
 import { listNoteFeedback } from "@/src/domain/feedback/noteFeedback";
 import type { Exercise } from "@/src/domain/music/exercise";
+import { formatDate } from "@/src/domain/progress/dates";
 import type { AttemptResult } from "@/src/hooks/useAttempts";
 import { useIsWide } from "@/src/theme/breakpoints";
 import { spacing } from "@/src/theme/tokens";
@@ -30,7 +30,7 @@ export function ResultDetails({ result, isNew, onRecord }: Props) {
   const notes = useMemo(() => listNoteFeedback(attempt), [attempt]);
   const savedText = isNew
     ? "Saved to your practice log"
-    : `Saved ${format(attempt.recordedAt, "d MMM yyyy, HH:mm")}`;
+    : `Saved ${formatDate(attempt.recordedAt, "d MMM yyyy, HH:mm")}`;
   return (
     <View style={[styles.column, isWide && styles.columns]}>
       <View style={[styles.column, isWide && styles.half]}>

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { format } from "date-fns/format";
 import Ear from "lucide-react-native/icons/ear";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { Platform } from "react-native";
@@ -9,6 +8,7 @@ import { Card } from "@/src/components/ui/Card";
 import { IconBadge } from "@/src/components/ui/IconBadge";
 import { ListRow } from "@/src/components/ui/ListRow";
 import { Text } from "@/src/components/ui/Text";
+import { formatDate } from "@/src/domain/progress/dates";
 import { usePremium, type Premium } from "@/src/hooks/useEntitlement";
 
 import { SettingsSection } from "./SettingsSection";
@@ -19,7 +19,7 @@ const CANCELLATION_PATH = Platform.select({
 });
 
 function describeSubscription({ status, expiresAt }: Premium): { title: string; subtitle: string } {
-  const date = expiresAt && format(expiresAt, "d MMMM yyyy");
+  const date = expiresAt && formatDate(expiresAt, "d MMMM yyyy");
   switch (status) {
     case "active":
       return { title: "Premium", subtitle: date ? `Paid until ${date}` : "With no end date" };

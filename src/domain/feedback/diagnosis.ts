@@ -7,6 +7,7 @@ import {
 import { wrapChroma } from "@/src/domain/music/notes";
 import { SEMITONES_PER_OCTAVE } from "@/src/domain/music/pitch";
 import { getMedian } from "@/src/domain/statistics";
+import { formatCount } from "@/src/domain/text";
 
 import { formatDeviation, getDirection } from "./intonation";
 import type { ScoredPerformance } from "./noteFeedback";
@@ -71,7 +72,7 @@ export function findIntervalAdvice({
 }: ScoredPerformance): string | null {
   if (wrapChroma(intervalSemitones) === 0) return null;
   const size = Math.abs(intervalSemitones);
-  const interval = `${size} ${size === 1 ? "semitone" : "semitones"} ${intervalSemitones > 0 ? "higher" : "lower"}`;
+  const interval = `${formatCount(size, "semitone")} ${intervalSemitones > 0 ? "higher" : "lower"}`;
   return `The whole scale was ${interval} than written. ${explainInterval(exercise.transposition, intervalSemitones)}`;
 }
 

@@ -8,6 +8,7 @@ import {
   type MidiRange,
   type Transposition,
 } from "@/src/domain/music/instruments";
+import { formatCount } from "@/src/domain/text";
 
 export type Direction = "sharp" | "flat";
 
@@ -36,7 +37,7 @@ export function formatSignedCents(cents: number): string {
 /** "30 cents sharp", "1 cent flat". */
 export function formatDeviation(cents: number): string {
   const size = Math.abs(Math.round(cents));
-  return `${size} ${size === 1 ? "cent" : "cents"} ${getDirection(cents)}`;
+  return `${formatCount(size, "cent")} ${getDirection(cents)}`;
 }
 
 /** The fix for a known tendency of the instrument on this note, or null. */

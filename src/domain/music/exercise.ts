@@ -1,3 +1,5 @@
+import { formatCount } from "@/src/domain/text";
+
 import type { Instrument, Transposition } from "./instruments";
 import { getNotationShift, getTransposition } from "./instruments";
 import { formatNoteName, getChroma, getMidi, getNoteName } from "./notes";
@@ -75,7 +77,7 @@ export function formatExerciseSummary(exercise: ExercisePreset): string {
 /** "1 octave · quarters · 80 BPM", "8 s · mf". */
 export function formatExerciseSettings(exercise: ExercisePreset): string {
   if (exercise.kind === "longTone") return `${exercise.durationSec} s · ${exercise.dynamic}`;
-  const octaves = exercise.octaves === 1 ? "1 octave" : "2 octaves";
+  const octaves = formatCount(exercise.octaves, "octave");
   return `${octaves} · ${exercise.noteValue}s · ${exercise.tempo} BPM`;
 }
 

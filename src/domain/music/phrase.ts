@@ -1,3 +1,5 @@
+import { formatCount } from "@/src/domain/text";
+
 import type { Dynamic, Exercise } from "./exercise";
 import { getTransposition, type Clef } from "./instruments";
 import { formatSpokenNoteName, getMidi } from "./notes";
@@ -73,7 +75,7 @@ export function describePhrase({ clef, keySignature, notes }: Phrase): string {
   const count = countKeyAccidentals(keySignature);
   if (count !== 0) {
     const sign = count > 0 ? "sharp" : "flat";
-    sentences.push(`${Math.abs(count)} ${sign}${Math.abs(count) > 1 ? "s" : ""}`);
+    sentences.push(formatCount(Math.abs(count), sign));
   }
   if (notes.length > 0)
     sentences.push(notes.map(({ name }) => formatSpokenNoteName(name)).join(", "));

@@ -32,8 +32,8 @@ export function moveToDate(instant: Date, date: LocalDate): Timestamp {
   return (date === getLocalDate(instant) ? instant : moved).toISOString();
 }
 
-/** `pattern` is a date-fns format string. */
-export function formatDate(date: LocalDate, pattern: string): string {
+/** `pattern` is a date-fns format string. A timestamp is shown in the device's time zone. */
+export function formatDate(date: LocalDate | Timestamp, pattern: string): string {
   return format(parseISO(date), pattern);
 }
 

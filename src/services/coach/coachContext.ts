@@ -1,5 +1,4 @@
-import { subDays } from "date-fns/subDays";
-
+import { getPeriodStart } from "@/src/domain/progress/dates";
 import type { ProfileSettings } from "@/src/domain/records";
 import { getLocalDate } from "@/src/domain/time";
 import type { ApiSchemas } from "@/src/services/api/client";
@@ -20,7 +19,7 @@ export async function buildCoachContext(
   now: Date,
 ): Promise<ApiSchemas["CoachContext"]> {
   const today = getLocalDate(now);
-  const firstDate = getLocalDate(subDays(now, DAY_COUNT - 1));
+  const firstDate = getPeriodStart(today, DAY_COUNT);
   const sessions = await listSessionsBetween(scope, firstDate, today, MAX_SESSION_COUNT);
   const attempts = await listRecentAttempts(scope, MAX_ATTEMPT_COUNT);
   const messages = await listMessages(scope, MAX_MESSAGE_COUNT, "sent");
