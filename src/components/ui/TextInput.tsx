@@ -4,12 +4,12 @@ import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from "r
 import { fonts, radii, sizes, spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
-type Props = Omit<TextInputProps, "onFocus" | "onBlur"> & {
+type Props = TextInputProps & {
   "aria-label": string;
   hasError?: boolean;
 };
 
-export function TextInput({ hasError, style, ...props }: Props) {
+export function TextInput({ hasError, onFocus, onBlur, style, ...props }: Props) {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? colors.accent : colors.border;
@@ -20,8 +20,14 @@ export function TextInput({ hasError, style, ...props }: Props) {
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}
       {...props}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
       style={[
         styles.input,
         props.multiline && styles.multiline,
