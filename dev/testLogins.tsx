@@ -21,13 +21,13 @@ export const useTestLogin = create<TestLogin>(() => ({
   mode: "succeed",
 }));
 
-const BUTTON_LOOKS = {
+const BUTTON_STYLES = {
   apple: { label: "Apple", backgroundColor: "#000000", color: "#FFFFFF" },
   google: { label: "Google", backgroundColor: "#FFFFFF", color: "#1F1F1F" },
 };
 
 function createTestProvider(api: ApiClient, id: IdentityProvider["id"]): IdentityProvider {
-  const { label, backgroundColor, color } = BUTTON_LOOKS[id];
+  const { label, backgroundColor, color } = BUTTON_STYLES[id];
   return {
     id,
     Button: ({ onPress }) => (

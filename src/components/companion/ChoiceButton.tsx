@@ -17,16 +17,16 @@ type Props = { label: string; mark?: keyof typeof MARKS; onPress: () => void };
 
 export function ChoiceButton({ label, mark, onPress }: Props) {
   const { colors } = useTheme();
-  const look = mark && MARKS[mark];
-  const borderColor = colors[look?.color ?? "surface"];
+  const markStyle = mark && MARKS[mark];
+  const borderColor = colors[markStyle?.color ?? "surface"];
   return (
     <Touchable
-      aria-label={look && `${label}, ${look.spokenLabel}`}
+      aria-label={markStyle && `${label}, ${markStyle.spokenLabel}`}
       onPress={onPress}
       style={[styles.choice, { backgroundColor: colors.surface, borderColor }]}
     >
-      {look && <Icon source={look.icon} color={look.color} />}
-      <Text variant="section" color={look?.color} align="center" style={styles.label}>
+      {markStyle && <Icon source={markStyle.icon} color={markStyle.color} />}
+      <Text variant="section" color={markStyle?.color} align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -13,7 +13,7 @@ import { radii, spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
 const NOTATION_SCALE = 1.2;
-const NOTE_LOOKS = {
+const NOTE_STYLES = {
   correct: { background: "inTuneSoft", content: "inTune", icon: Check },
   wrong: { background: "dangerSoft", content: "danger", icon: X },
   current: { background: "accent", content: "onAccent", icon: null },
@@ -26,20 +26,22 @@ type Props = { question: SolfegeQuestion; isListening: boolean };
 export function SolfegeStaff({ question, isListening }: Props) {
   const { colors } = useTheme();
   const heardSemitones = useSolfegeState((state) => state.heardSemitones);
-  const looks = question.semitones.map((_, index) => {
+  const noteStyles = question.semitones.map((_, index) => {
     if (index < heardSemitones.length) {
-      return NOTE_LOOKS[
+      return NOTE_STYLES[
         isNoteCorrect(question, heardSemitones[index], index) ? "correct" : "wrong"
       ];
     }
-    return NOTE_LOOKS[isListening && index === heardSemitones.length ? "current" : "upcoming"];
+    return NOTE_STYLES[isListening && index === heardSemitones.length ? "current" : "upcoming"];
   });
-  const noteColors = heardSemitones.map((_, index) => looks[index] && colors[looks[index].content]);
+  const noteColors = heardSemitones.map(
+    (_, index) => noteStyles[index] && colors[noteStyles[index].content],
+  );
   return (
     <Card>
       <Notation phrase={question.phrase} maxScale={NOTATION_SCALE} noteColors={noteColors} />
       <View style={styles.syllables}>
-        {looks.map(({ background, content, icon }, index) => (
+        {noteStyles.map(({ background, content, icon }, index) => (
           <View key={index} style={[styles.syllable, { backgroundColor: colors[background] }]}>
             {icon && <Icon source={icon} color={content} size={14} />}
             <Text variant="strong" color={content}>

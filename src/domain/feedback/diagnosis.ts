@@ -14,8 +14,8 @@ import type { ScoredPerformance } from "./noteFeedback";
 
 const MIN_RETUNE_NOTE_COUNT = 5;
 /** Under the 8 cents between A = 440 and A = 442, which is the commonest cause. */
-const MIN_LEAN_CENTS = 5;
-const MIN_LEANING_FRACTION = 0.85;
+const MIN_BIAS_CENTS = 5;
+const MIN_BIASED_FRACTION = 0.85;
 
 const SLIDE = { sharp: "pull your tuning slide out", flat: "push your tuning slide in" };
 const RETUNE_ACTIONS: Record<Instrument, { sharp: string; flat: string }> = {
@@ -31,7 +31,7 @@ const RETUNE_ACTIONS: Record<Instrument, { sharp: string; flat: string }> = {
   tuba: SLIDE,
 };
 
-/** Advice to retune the instrument when nearly all notes lean one way, or null. */
+/** Advice to retune the instrument when nearly all notes deviate in one direction, or null. */
 export function findRetuneAdvice({
   exercise,
   noteResults,
@@ -42,10 +42,10 @@ export function findRetuneAdvice({
   );
   if (deviations.length < MIN_RETUNE_NOTE_COUNT) return null;
   const median = getMedian(deviations);
-  const leaningCount = deviations.filter(
-    (cents) => cents * Math.sign(median) >= MIN_LEAN_CENTS,
+  const biasedCount = deviations.filter(
+    (cents) => cents * Math.sign(median) >= MIN_BIAS_CENTS,
   ).length;
-  if (leaningCount < deviations.length * MIN_LEANING_FRACTION) return null;
+  if (biasedCount < deviations.length * MIN_BIASED_FRACTION) return null;
   const action = RETUNE_ACTIONS[exercise.instrument][getDirection(median)];
   return `Nearly every note was about ${formatDeviation(median)}, so retune to A = ${a4Hz} Hz first: ${action}.`;
 }

@@ -43,7 +43,7 @@ export type IntonationMap = {
   notes: MappedNote[];
   /** The consistently sharp or flat notes, furthest first. */
   offNotes: OffNote[];
-  /** Set when nearly all notes lean one way. General advice on single notes is then left out. */
+  /** Set when nearly all notes deviate in one direction. General advice on single notes is then left out. */
   retuneAdvice: string | null;
 };
 
@@ -86,7 +86,7 @@ function getVerdict(cents: number[]): MappedNote["verdict"] {
 }
 
 /** Judges the means of the notes as if they were one performance. */
-function findOverallLean(latestAttempt: Attempt, notes: MappedNote[]): string | null {
+function findOverallRetuneAdvice(latestAttempt: Attempt, notes: MappedNote[]): string | null {
   const noteResults = notes
     .filter((note) => note.verdict !== "unjudged")
     .map(({ midi, meanCents }) => ({
@@ -114,7 +114,7 @@ export function buildIntonationMap(
   }))
     .filter((note) => isInRange(note.midi, fullRange))
     .sort((a, b) => a.midi - b.midi);
-  const retuneAdvice = notes.length > 0 ? findOverallLean(attempts[0], notes) : null;
+  const retuneAdvice = notes.length > 0 ? findOverallRetuneAdvice(attempts[0], notes) : null;
   const findFix = retuneAdvice ? findTendencyFix : findIntonationFix;
   const offNotes = notes
     .filter(({ verdict }) => verdict === "sharp" || verdict === "flat")

@@ -9,7 +9,7 @@ declare function setTimeZone(name: string): void;
 
 const LOS_ANGELES = "America/Los_Angeles";
 
-async function recordAt(...instants: string[]) {
+async function saveAttemptsAt(...instants: string[]) {
   const scope = await createTestScope();
   for (const instant of instants) {
     const time = new Date(instant);
@@ -32,7 +32,7 @@ test.each([
 ])("in %s, practice at %s charts on %s", async (timeZone, instant, expectedDate, today) => {
   setTimeZone(timeZone);
 
-  expect(await listPracticeDates(await recordAt(instant), today)).toEqual([expectedDate]);
+  expect(await listPracticeDates(await saveAttemptsAt(instant), today)).toEqual([expectedDate]);
 });
 
 test.each([
@@ -50,7 +50,7 @@ test.each([
 
 test("a session keeps its date when the player changes time zone", async () => {
   setTimeZone("Asia/Tokyo");
-  const scope = await recordAt("2027-03-10T00:30:00+09:00");
+  const scope = await saveAttemptsAt("2027-03-10T00:30:00+09:00");
 
   setTimeZone(LOS_ANGELES);
 
@@ -59,7 +59,7 @@ test("a session keeps its date when the player changes time zone", async () => {
 
 test("a period's scores start at local midnight", async () => {
   setTimeZone("Asia/Tokyo");
-  const scope = await recordAt("2027-03-03T23:30:00+09:00", "2027-03-04T00:30:00+09:00");
+  const scope = await saveAttemptsAt("2027-03-03T23:30:00+09:00", "2027-03-04T00:30:00+09:00");
 
   const { trends } = await readPeriodReport(scope, "2027-03-10", 7);
 

@@ -14,7 +14,7 @@ async function createHistory(dayCount: number) {
   return scope;
 }
 
-async function createDeletedTake() {
+async function createDeletedSession() {
   const scope = await createTestScope();
   await saveAttempt(scope, buildAttempt(), NOW);
   const session = (await findSession(scope, "session-of-attempt-1"))!;
@@ -51,14 +51,14 @@ test("a page leaves out another account's sessions and attempts", async () => {
 });
 
 test("deleting a session keeps its attempt", async () => {
-  const { scope } = await createDeletedTake();
+  const { scope } = await createDeletedSession();
 
   expect((await listSessionPage(scope, null)).sessions).toEqual([]);
   expect(await findAttempt(scope, "attempt-1")).toMatchObject({ overall: 93 });
 });
 
 test("a restored session has a new id, and its attempt follows it", async () => {
-  const { scope, session } = await createDeletedTake();
+  const { scope, session } = await createDeletedSession();
 
   await restoreSession(scope, session, "restored", NOW);
 
@@ -79,7 +79,7 @@ test("an edit changes the session in place", async () => {
 });
 
 test("an edit of a deleted session is saved under the fallback id", async () => {
-  const { scope, session } = await createDeletedTake();
+  const { scope, session } = await createDeletedSession();
 
   await saveEditedSession(scope, { ...session, minutes: 40 }, "fallback", NOW);
 

@@ -38,11 +38,12 @@ const themes = INSTRUMENTS.flatMap(({ id }) => [
 test.each(themes)("%s in %s keeps text contrast", (instrument, scheme) => {
   const colors = getColors(instrument, scheme);
 
-  const weakPairs = Object.entries(TEXT_COLORS_BY_BACKGROUND).flatMap(([background, textNames]) =>
-    textNames
-      .filter((name) => getContrast(colors[name], colors[background]) < WCAG_TEXT_CONTRAST)
-      .map((name) => `${name} on ${background}`),
+  const lowContrastPairs = Object.entries(TEXT_COLORS_BY_BACKGROUND).flatMap(
+    ([background, textNames]) =>
+      textNames
+        .filter((name) => getContrast(colors[name], colors[background]) < WCAG_TEXT_CONTRAST)
+        .map((name) => `${name} on ${background}`),
   );
 
-  expect(weakPairs).toEqual([]);
+  expect(lowContrastPairs).toEqual([]);
 });

@@ -8,20 +8,21 @@ import { buildIntonationMap, describeIntonationMap } from "../intonationMap";
 /** Written D4 on a trumpet. */
 const MIDDLE_C = 60;
 
-type Take = [soundingMidi: number, cents: number | null][];
+type AttemptNotes = [soundingMidi: number, cents: number | null][];
 
-function mapTakes(takes: Take[], transposition: Transposition = "trumpet") {
-  const attempts = takes.map((take) => ({
+function buildMap(attemptNotes: AttemptNotes[], transposition: Transposition = "trumpet") {
+  const attempts = attemptNotes.map((notes) => ({
     ...buildAttempt(),
     updatedAt: NOW.toISOString(),
-    noteResults: take.map(([midi, cents]) =>
+    noteResults: notes.map(([midi, cents]) =>
       createNoteResult(midi, cents === null ? null : { cents, onsetErrorSec: 0, stability: 90 }),
     ),
   }));
   return buildIntonationMap(attempts, transposition);
 }
 
-const listTakes = (cents: number[]): Take[] => cents.map((value) => [[MIDDLE_C, value]]);
+const listMiddleCAttempts = (cents: number[]): AttemptNotes[] =>
+  cents.map((value) => [[MIDDLE_C, value]]);
 
 test.each([
   [[18, 22, 20], "sharp"],
@@ -31,23 +32,23 @@ test.each([
   [[48, 1, 2], "varied"],
   [[40, 40], "unjudged"],
 ])("takes at %j cents are judged %s", (cents, expectedVerdict) => {
-  expect(mapTakes(listTakes(cents)).notes[0].verdict).toBe(expectedVerdict);
+  expect(buildMap(listMiddleCAttempts(cents)).notes[0].verdict).toBe(expectedVerdict);
 });
 
 test("a consistently sharp note has its written name, mean and the instrument's fix", () => {
-  expect(mapTakes(listTakes([18, 22, 20])).offNotes).toMatchObject([
+  expect(buildMap(listMiddleCAttempts([18, 22, 20])).offNotes).toMatchObject([
     { name: "D4", meanCents: 20, attemptCount: 3, fix: findIntonationFix("trumpet", 62, "sharp") },
   ]);
 });
 
 test("a note that occurs twice in an attempt counts once", () => {
-  const { notes } = mapTakes([listTakes([10, 30]).flat(), [[MIDDLE_C, 0]]]);
+  const { notes } = buildMap([listMiddleCAttempts([10, 30]).flat(), [[MIDDLE_C, 0]]]);
 
   expect(notes).toMatchObject([{ attemptCount: 2, meanCents: 10 }]);
 });
 
 test("wrong and unheard notes are left out", () => {
-  expect(mapTakes([[[MIDDLE_C, 200]], [[MIDDLE_C, null]]]).notes).toEqual([]);
+  expect(buildMap([[[MIDDLE_C, 200]], [[MIDDLE_C, null]]]).notes).toEqual([]);
 });
 
 test.each([
@@ -55,20 +56,20 @@ test.each([
   ["trebleClefEuphonium", "D5"],
   ["horn", "G4"],
 ] as const)("concert C4 is written on %s as %s", (transposition, expectedName) => {
-  expect(mapTakes(listTakes([0]), transposition).notes[0].name).toBe(expectedName);
+  expect(buildMap(listMiddleCAttempts([0]), transposition).notes[0].name).toBe(expectedName);
 });
 
 test("when every note leans one way, retuning replaces general advice", () => {
-  const take: Take = [63, 65, 67, 68, 70].map((midi) => [midi, -15]);
+  const notes: AttemptNotes = [63, 65, 67, 68, 70].map((midi) => [midi, -15]);
 
-  const { retuneAdvice, offNotes } = mapTakes([take, take, take]);
+  const { retuneAdvice, offNotes } = buildMap([notes, notes, notes]);
 
   expect(retuneAdvice).toMatch(/15 cents flat.*push your tuning slide in/);
   expect(offNotes.map((note) => note.fix)).toEqual([null, null, null, null, null]);
 });
 
 test("the spoken summary names the notes that are off", () => {
-  expect(describeIntonationMap(mapTakes(listTakes([18, 22, 20])))).toBe(
+  expect(describeIntonationMap(buildMap(listMiddleCAttempts([18, 22, 20])))).toBe(
     "Intonation of 1 note. D 4 is 20 cents sharp.",
   );
 });

@@ -37,14 +37,15 @@ jest.mock("expo-file-system", () => {
 const clip = { samples: new Int16Array(4), sampleRate: 44100 };
 const files = createExpoRecordingFiles();
 
-async function saveAt(timeMs: number) {
+async function saveRecordingAt(timeMs: number) {
   jest.setSystemTime(timeMs);
   return files.save(`attempt-${timeMs}`, clip);
 }
 
 async function fillStorage() {
   const paths: string[] = [];
-  for (let index = 0; index < MAX_RECORDING_COUNT; index++) paths.push(await saveAt(1000 + index));
+  for (let index = 0; index < MAX_RECORDING_COUNT; index++)
+    paths.push(await saveRecordingAt(1000 + index));
   return paths;
 }
 
@@ -54,22 +55,22 @@ beforeEach(() => {
 });
 
 test("a saved path is relative to the document directory", async () => {
-  expect(files.findUri(await saveAt(1))).toBe("documents/recordings/attempt-1.wav");
+  expect(files.findUri(await saveRecordingAt(1))).toBe("documents/recordings/attempt-1.wav");
 });
 
 test("the twenty-first recording replaces only the oldest", async () => {
   const paths = await fillStorage();
-  await saveAt(2000);
+  await saveRecordingAt(2000);
   expect(paths.filter((path) => files.findUri(path) === null)).toEqual([paths[0]]);
 });
 
 test("a new recording is kept after the clock is set back", async () => {
   await fillStorage();
-  expect(files.findUri(await saveAt(1))).not.toBeNull();
+  expect(files.findUri(await saveRecordingAt(1))).not.toBeNull();
 });
 
 test("deleting skips paths that no longer exist", async () => {
-  const path = await saveAt(1);
+  const path = await saveRecordingAt(1);
   await files.delete(["recordings/missing.wav", path]);
   expect(files.findUri(path)).toBeNull();
 });

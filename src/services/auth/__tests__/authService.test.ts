@@ -27,7 +27,7 @@ beforeEach(() => {
   stubServer(routes);
 });
 
-const refuseWith = (code) => () => createJsonResponse({ code, message: code }, 401);
+const createRefusalHandler = (code) => () => createJsonResponse({ code, message: code }, 401);
 const flushRequests = () => new Promise((resolve) => setTimeout(resolve, 20));
 
 /** Starts a paying guest who has one session, and links the account unless `isGuest`. */
@@ -58,7 +58,7 @@ test("linking carries the guest's rows and cached entitlement", async () => {
 
 test("a refused token signs out and locks premium, and keeps the rows", async () => {
   const { api, auth, scope } = await startPlayer();
-  routes["GET /entitlement"] = refuseWith("invalid_token");
+  routes["GET /entitlement"] = createRefusalHandler("invalid_token");
 
   await api.GET("/entitlement");
 
@@ -71,7 +71,7 @@ test.each(["invalid_token", "account_deleted"])(
   "%s for a guest ends only premium",
   async (code) => {
     const { api, auth, scope } = await startPlayer({ isGuest: true });
-    routes["GET /entitlement"] = refuseWith(code);
+    routes["GET /entitlement"] = createRefusalHandler(code);
 
     await api.GET("/entitlement");
 
@@ -94,7 +94,7 @@ test("a late refusal of the guest's token does not sign out the linked account",
   const { api, auth } = await startPlayer({ isGuest: true });
   routes["GET /entitlement"] = async () => {
     await auth.signInWithCode(ACCOUNT.email, "123456");
-    return refuseWith("invalid_token")();
+    return createRefusalHandler("invalid_token")();
   };
 
   await api.GET("/entitlement");
@@ -135,7 +135,7 @@ test("a database restored without its token starts on Welcome, with an explanati
 
 test("a deletion whose first response was lost finishes on the retry", async () => {
   const { auth, scope } = await startPlayer();
-  routes["DELETE /account"] = refuseWith("account_deleted");
+  routes["DELETE /account"] = createRefusalHandler("account_deleted");
 
   await auth.deleteAccount();
 
@@ -144,7 +144,7 @@ test("a deletion whose first response was lost finishes on the retry", async () 
 
 test("a deletion with a refused token fails and erases nothing", async () => {
   const { auth, scope } = await startPlayer();
-  routes["DELETE /account"] = refuseWith("invalid_token");
+  routes["DELETE /account"] = createRefusalHandler("invalid_token");
 
   await expect(auth.deleteAccount()).rejects.toMatchObject({ code: "invalid_token" });
 
