@@ -23,7 +23,7 @@ import { formatCount } from "@/src/domain/text";
 export const INTONATION_WINDOW = { attemptCount: 50, dayCount: 90 } as const;
 /** A note is judged only once it has been heard in this many attempts. */
 export const MIN_JUDGED_ATTEMPT_COUNT = 3;
-/** The share of a note's attempts that must lie outside the in-tune band, on its mean's side. */
+/** The fraction of a note's attempts that must lie outside the in-tune band, on its mean's side. */
 const MIN_CONSISTENT_FRACTION = 2 / 3;
 
 export type MappedNote = {

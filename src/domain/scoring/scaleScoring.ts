@@ -21,22 +21,25 @@ import type { Envelope } from "./signal/envelope";
 import { SCALE_WEIGHTS, scoreSteadiness } from "./tone";
 import type { AnalysisPlan, AnalysisResult } from "./types";
 
-const MAXIMUM_UNDETECTED_SHARE = 0.4;
-/** A recording that resembles speech is scored only with this share of its matched notes right. */
-const SPEECH_RIGHT_NOTE_SHARE = 0.8;
-const PITCH_SPAN = { startShare: 0.3, endShare: 0.8 };
-const TONE_SPAN = { startShare: 0.2, endShare: 0.9 };
+const MAXIMUM_UNDETECTED_FRACTION = 0.4;
+/** A recording that resembles speech is scored only with this fraction of its matched notes right. */
+const SPEECH_RIGHT_NOTE_FRACTION = 0.8;
+const PITCH_SPAN = { startFraction: 0.3, endFraction: 0.8 };
+const TONE_SPAN = { startFraction: 0.2, endFraction: 0.9 };
 /** A wrong note must be this long and this steady to be named as one. */
-const WRONG_NOTE_LENGTH_SHARE = 0.35;
+const WRONG_NOTE_LENGTH_FRACTION = 0.35;
 const WRONG_NOTE_MAXIMUM_LENGTH_SEC = 0.2;
 const WRONG_NOTE_MAXIMUM_DEVIATION_CENTS = 30;
 /** With less of a note in the recording than this, its pitch cannot be found. */
 const MINIMUM_RECORDED_SEC = 0.12;
 
-function selectFrames(span: NoteSpan, { startShare, endShare }: typeof PITCH_SPAN): VoicedFrame[] {
+function selectFrames(
+  span: NoteSpan,
+  { startFraction, endFraction }: typeof PITCH_SPAN,
+): VoicedFrame[] {
   const durationSec = span.endSec - span.onsetSec;
-  const startSec = span.onsetSec + startShare * durationSec;
-  const endSec = span.onsetSec + endShare * durationSec;
+  const startSec = span.onsetSec + startFraction * durationSec;
+  const endSec = span.onsetSec + endFraction * durationSec;
   const frames = span.frames.filter(({ timeSec }) => timeSec >= startSec && timeSec <= endSec);
   return frames.length > 0 ? frames : span.frames;
 }
@@ -51,7 +54,7 @@ function isRightNote(span: NoteSpan, expectedMidi: number): boolean {
   return Math.abs(getMean(getCents(span, expectedMidi))) <= WRONG_PITCH_CENTS;
 }
 
-function getRightNoteShare(spans: (NoteSpan | null)[], { expectedMidi }: AnalysisPlan): number {
+function getRightNoteFraction(spans: (NoteSpan | null)[], { expectedMidi }: AnalysisPlan): number {
   return getMean(
     spans.flatMap((span, index) => (span ? Number(isRightNote(span, expectedMidi[index])) : [])),
   );
@@ -61,7 +64,7 @@ function hasClearPitch(span: NoteSpan, expectedMidi: number, noteDurationSec: nu
   if (isRightNote(span, expectedMidi)) return true;
   const minimumSec = Math.min(
     WRONG_NOTE_MAXIMUM_LENGTH_SEC,
-    WRONG_NOTE_LENGTH_SHARE * noteDurationSec,
+    WRONG_NOTE_LENGTH_FRACTION * noteDurationSec,
   );
   return (
     span.frames.length * FRAME_SEC >= minimumSec &&
@@ -86,7 +89,7 @@ export function scoreScale(
 
   if (
     resemblesSpeech(segments) &&
-    getRightNoteShare(matchedSpans, playedPlan) < SPEECH_RIGHT_NOTE_SHARE
+    getRightNoteFraction(matchedSpans, playedPlan) < SPEECH_RIGHT_NOTE_FRACTION
   ) {
     return { status: "rejected" };
   }
@@ -112,8 +115,8 @@ export function scoreScale(
     (_, index) => spans[index] || getBeatSec(plan, index + 1) + latencySec > MINIMUM_RECORDED_SEC,
   );
   const stabilities = recordedResults.flatMap((result) => result.stability ?? []);
-  const undetectedShare = (recordedResults.length - stabilities.length) / recordedResults.length;
-  if (!(undetectedShare <= MAXIMUM_UNDETECTED_SHARE)) return { status: "rejected" };
+  const undetectedFraction = (recordedResults.length - stabilities.length) / recordedResults.length;
+  if (!(undetectedFraction <= MAXIMUM_UNDETECTED_FRACTION)) return { status: "rejected" };
   return {
     status: "scored",
     ...combineScores({

@@ -30,8 +30,8 @@ const MATCH_SCORE = 0.6;
 const PITCH_TOLERANCE_SEMITONES = 0.9;
 /** Slightly less for a less likely reading, which decides the octave of a whole scale. */
 const OTHER_READING_SCORE = 0.9;
-/** A note shorter than this share of the grid spacing, such as a crack, scores in proportion. */
-const FULL_LENGTH_SHARE = 0.4;
+/** A note shorter than this fraction of the grid spacing, such as a crack, scores in proportion. */
+const FULL_LENGTH_FRACTION = 0.4;
 const MAXIMUM_FULL_LENGTH_SEC = 0.25;
 /** Cost of a change in offset by one grid step. Longer jumps cost only a little more. */
 const JUMP_COST = 1;
@@ -47,9 +47,9 @@ function getMatchScore(note: PlayedNote, expectedMidi: number, noteDurationSec: 
   const playedMidi = getPlayedMidi(note, expectedMidi);
   const pitchError = (playedMidi - expectedMidi) / PITCH_TOLERANCE_SEMITONES;
   const pitchScore = playedMidi === note.readingsMidi[0] ? 1 : OTHER_READING_SCORE;
-  const fullLengthSec = Math.min(MAXIMUM_FULL_LENGTH_SEC, FULL_LENGTH_SHARE * noteDurationSec);
-  const lengthShare = Math.min(1, (note.frames.length * FRAME_SEC) / fullLengthSec);
-  return lengthShare * (MATCH_SCORE + pitchScore * Math.max(0, 1 - pitchError * pitchError));
+  const fullLengthSec = Math.min(MAXIMUM_FULL_LENGTH_SEC, FULL_LENGTH_FRACTION * noteDurationSec);
+  const lengthFraction = Math.min(1, (note.frames.length * FRAME_SEC) / fullLengthSec);
+  return lengthFraction * (MATCH_SCORE + pitchScore * Math.max(0, 1 - pitchError * pitchError));
 }
 
 function getJumpCost(path: Path, offsetSec: number, noteDurationSec: number): number {

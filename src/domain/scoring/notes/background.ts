@@ -14,7 +14,7 @@ const DIGITAL_SILENCE_POWER = 1e-12;
 /** 6 dB. */
 const MAXIMUM_HUM_TO_FLOOR_RATIO = 4;
 /** -32 dB: below a note that noise suppression has lowered by 20 dB. */
-const MINIMUM_POWER_SHARE = 10 ** -3.2;
+const MINIMUM_POWER_FRACTION = 10 ** -3.2;
 /** Shorter segments do not set the playing level, since a knock can be very loud. */
 const MINIMUM_REFERENCE_FRAME_COUNT = 8;
 
@@ -60,6 +60,6 @@ export function removeBackground(segments: Segment[], envelope: Envelope, a4Hz: 
     .filter((segment) => segment.frames.length >= MINIMUM_REFERENCE_FRAME_COUNT)
     .reduce((power, segment) => Math.max(power, getSegmentPower(segment, envelope)), 0);
   return audibleSegments.filter(
-    (segment) => getSegmentPower(segment, envelope) > MINIMUM_POWER_SHARE * playingPower,
+    (segment) => getSegmentPower(segment, envelope) > MINIMUM_POWER_FRACTION * playingPower,
   );
 }

@@ -4,8 +4,8 @@ import { getEndSec, getStartSec } from "./segmenter";
 /** A fragment this near in pitch is the same note scooping or sagging. */
 const BEND_SEMITONES = 0.8;
 const MAXIMUM_FRAGMENT_GAP_SEC = 0.12;
-/** A crack lasts at most this share of the grid spacing, and of the whole note. */
-const MAXIMUM_CRACK_SHARE = 0.4;
+/** A crack lasts at most this fraction of the grid spacing, and of the whole note. */
+const MAXIMUM_CRACK_FRACTION = 0.4;
 const MAXIMUM_CRACK_SEC = 0.3;
 
 /** Returns true when `second` follows `first` with no attack and no rest between them. */
@@ -29,7 +29,8 @@ export function mergeCracks(notes: PlayedNote[], noteDurationSec: number): Playe
   const merged: PlayedNote[] = [];
   for (const note of notes) {
     const isCrack = ({ onsetSec }: PlayedNote): boolean => {
-      const limitSec = MAXIMUM_CRACK_SHARE * Math.min(noteDurationSec, getEndSec(note) - onsetSec);
+      const limitSec =
+        MAXIMUM_CRACK_FRACTION * Math.min(noteDurationSec, getEndSec(note) - onsetSec);
       return getStartSec(note) - onsetSec <= Math.min(MAXIMUM_CRACK_SEC, limitSec);
     };
     let first = note;

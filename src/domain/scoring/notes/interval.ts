@@ -6,8 +6,8 @@ import type { PlayedNote } from "./playedNotes";
 
 export type TransposedAlignment = Alignment & { intervalSemitones: number };
 
-/** This share of the matched notes must be at one interval for it to describe the whole scale. */
-const MINIMUM_NOTE_SHARE = 0.7;
+/** This fraction of the matched notes must be at one interval for it to describe the whole scale. */
+const MINIMUM_NOTE_FRACTION = 0.7;
 /** Further from a whole number of semitones, the cause is tuning and not transposition. */
 const MAXIMUM_MEDIAN_ERROR_SEMITONES = 0.35;
 const CANDIDATE_COUNT = 3;
@@ -23,7 +23,7 @@ function fitsPlan(alignment: Alignment, notes: PlayedNote[], plan: AnalysisPlan)
   });
   const fittingCount = errors.filter((error) => Math.round(error) === 0).length;
   return (
-    fittingCount >= MINIMUM_NOTE_SHARE * errors.length &&
+    fittingCount >= MINIMUM_NOTE_FRACTION * errors.length &&
     Math.abs(getMedian(errors)) <= MAXIMUM_MEDIAN_ERROR_SEMITONES
   );
 }

@@ -10,15 +10,15 @@ import { getEndSec, getStartSec, type VoicedFrame } from "./segmenter";
 export type NoteSpan = { onsetSec: number; endSec: number; frames: VoicedFrame[] };
 
 /** -12 dB: after this the player has released the note and only the room is sounding. */
-const RELEASE_POWER_SHARE = 0.06;
+const RELEASE_POWER_FRACTION = 0.06;
 const RELEASE_WINDOW_SEC = 0.03;
-/** A note that sounds through this share of the next beat was also played for that beat. */
-const MINIMUM_HELD_SHARE = 0.6;
-const REATTACK_SEARCH_SHARE = 0.3;
+/** A note that sounds through this fraction of the next beat was also played for that beat. */
+const MINIMUM_HELD_FRACTION = 0.6;
+const REATTACK_SEARCH_FRACTION = 0.3;
 
 function createSpan(onsetSec: number, frames: VoicedFrame[], envelope: Envelope): NoteSpan {
   const peakPower = getPeakPower(envelope, getStartSec({ frames }), getEndSec({ frames }));
-  const releasePower = RELEASE_POWER_SHARE * peakPower;
+  const releasePower = RELEASE_POWER_FRACTION * peakPower;
   let last = frames.length - 1;
   while (last > 0 && envelope.getPower(frames[last].timeSec, RELEASE_WINDOW_SEC) < releasePower) {
     last--;
@@ -56,8 +56,8 @@ function collectSpan(
 /** Divides a span that lasts through the next beat, or returns null when it does not. */
 function splitSpan(span: NoteSpan, noteDurationSec: number, envelope: Envelope): NoteSpan[] | null {
   const beatSec = span.onsetSec + noteDurationSec;
-  if (span.endSec < beatSec + MINIMUM_HELD_SHARE * noteDurationSec) return null;
-  const marginSec = REATTACK_SEARCH_SHARE * noteDurationSec;
+  if (span.endSec < beatSec + MINIMUM_HELD_FRACTION * noteDurationSec) return null;
+  const marginSec = REATTACK_SEARCH_FRACTION * noteDurationSec;
   const splitSec =
     findAttackSec(envelope, beatSec - marginSec, beatSec + marginSec, span.endSec) ?? beatSec;
   const firstFrames = span.frames.filter((frame) => frame.timeSec < splitSec);

@@ -30,8 +30,8 @@ const MAXIMUM_HARMONIC_NUMBER = 4;
 const MAXIMUM_FOLDED_SEMITONES = 2;
 /** A longer jump to a harmonic is the player's, unless the spectrum says otherwise. */
 const MAXIMUM_TRACKING_ERROR_FRAME_COUNT = 30;
-/** A pitch that the tracker held for less than this share of the longest is no reading. */
-const MINIMUM_READING_SHARE = 0.2;
+/** A pitch that the tracker held for less than this fraction of the longest is no reading. */
+const MINIMUM_READING_FRACTION = 0.2;
 /** Weight of the less likely of a segment's two pitches. */
 const OTHER_READING_WEIGHT = 0.75;
 
@@ -92,7 +92,7 @@ function createPlayedNote({ onsetSec, hasAttack, segments }: SegmentGroup): Play
   readings.sort((first, second) => second.frameCount - first.frameCount);
   const frames = segments.flatMap((segment) => segment.frames);
   const readingsMidi = readings
-    .filter(({ frameCount }) => frameCount >= MINIMUM_READING_SHARE * readings[0].frameCount)
+    .filter(({ frameCount }) => frameCount >= MINIMUM_READING_FRACTION * readings[0].frameCount)
     .map(({ midi }) => midi);
   return { onsetSec, hasAttack, frames, readingsMidi };
 }

@@ -12,8 +12,8 @@ export type Subharmonic = {
   isLikely: boolean;
 };
 
-/** Spectral power as a share of the window's whole power, and phase in radians. */
-type SpectralPoint = { powerShare: number; phase: number };
+/** Spectral power as a fraction of the window's whole power, and phase in radians. */
+type SpectralPoint = { powerFraction: number; phase: number };
 type Spectrum = (harmonic: number) => SpectralPoint;
 
 /** For each harmonic that the tracker may have followed, the partials that it would not explain. */
@@ -28,9 +28,9 @@ const MINIMUM_PERIOD_COUNT = 4;
 const WINDOW_POSITIONS = [0.15, 0.33, 0.6, 0.82, 1];
 const MAJORITY_COUNT = Math.ceil(WINDOW_POSITIONS.length / 2);
 /** -35 dB: weaker partials are not heard as the pitch. */
-const MINIMUM_POWER_SHARE = 10 ** -3.5;
+const MINIMUM_POWER_FRACTION = 10 ** -3.5;
 /** -19 dB. */
-const STRONG_POWER_SHARE = 10 ** -1.9;
+const STRONG_POWER_FRACTION = 10 ** -1.9;
 const MINIMUM_PEAK_TO_NOISE_RATIO = 10;
 /** Length of the mean unit vector of the phase differences: 1 when they are all equal. */
 const MINIMUM_PHASE_COHERENCE = 0.9;
@@ -69,16 +69,17 @@ function createSpectrum(samples: Float32Array, weights: Float32Array, period: nu
   const fullPower = (energy * length) / 3;
   return (harmonic) => {
     const [real, imaginary] = runGoertzel(windowed, (2 * Math.PI * harmonic) / period);
-    const powerShare = (real * real + imaginary * imaginary) / fullPower;
-    return { powerShare, phase: Math.atan2(imaginary, real) };
+    const powerFraction = (real * real + imaginary * imaginary) / fullPower;
+    return { powerFraction, phase: Math.atan2(imaginary, real) };
   };
 }
 
 function hasPartial(spectrum: Spectrum, partial: number): boolean {
-  const { powerShare } = spectrum(partial);
-  if (!(powerShare > MINIMUM_POWER_SHARE)) return false;
-  const noiseShare = (spectrum(partial - 0.5).powerShare + spectrum(partial + 0.5).powerShare) / 2;
-  return powerShare > MINIMUM_PEAK_TO_NOISE_RATIO * noiseShare;
+  const { powerFraction } = spectrum(partial);
+  if (!(powerFraction > MINIMUM_POWER_FRACTION)) return false;
+  const noiseFraction =
+    (spectrum(partial - 0.5).powerFraction + spectrum(partial + 0.5).powerFraction) / 2;
+  return powerFraction > MINIMUM_PEAK_TO_NOISE_RATIO * noiseFraction;
 }
 
 function countVotes(spectra: Spectrum[], partial: number): number {
@@ -127,7 +128,8 @@ export function findSubharmonic(
     if (foundPartials.length === 0) continue;
     const isLikely = foundPartials.some(
       (partial) =>
-        getMean(spectra.map((spectrum) => spectrum(partial).powerShare)) >= STRONG_POWER_SHARE ||
+        getMean(spectra.map((spectrum) => spectrum(partial).powerFraction)) >=
+          STRONG_POWER_FRACTION ||
         getPhaseCoherence(spectra, partial, harmonicNumber) >= MINIMUM_PHASE_COHERENCE,
     );
     return { harmonicNumber, isLikely };
