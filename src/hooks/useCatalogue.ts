@@ -15,12 +15,12 @@ const RETRY_INTERVAL_MS = 30_000;
 const NO_LESSONS: Lesson[] = [];
 
 /** Why there are no lessons to show. "unreachable" is a failing server on an online device. */
-export type CatalogueGap = "loading" | "offline" | "unreachable" | "empty";
+export type EmptyReason = "loading" | "offline" | "unreachable" | "empty";
 
 export type Catalogue = {
   lessons: Lesson[];
   /** Null when there are lessons. */
-  gap: CatalogueGap | null;
+  emptyReason: EmptyReason | null;
   hasCheckFailed: boolean;
   refresh(): Promise<unknown>;
 };
@@ -53,7 +53,7 @@ export function useCatalogue(instrument: Instrument): Catalogue {
   });
   const lessons = cache.data?.lessons ?? NO_LESSONS;
 
-  function getGap(): CatalogueGap | null {
+  function getEmptyReason(): EmptyReason | null {
     if (lessons.length > 0) return null;
     if (cache.isPending) return "loading";
     if (!isOnline) return "offline";
@@ -61,5 +61,10 @@ export function useCatalogue(instrument: Instrument): Catalogue {
     return check.isError ? "unreachable" : "empty";
   }
 
-  return { lessons, gap: getGap(), hasCheckFailed: check.isError, refresh: () => check.refetch() };
+  return {
+    lessons,
+    emptyReason: getEmptyReason(),
+    hasCheckFailed: check.isError,
+    refresh: () => check.refetch(),
+  };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Play from "lucide-react-native/icons/play";
 
-import { CATALOGUE_GAPS } from "@/src/components/lessons/catalogueGaps";
+import { EMPTY_CATALOGUE_CONTENT } from "@/src/components/lessons/emptyCatalogueContent";
 import { Banner } from "@/src/components/ui/Banner";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
@@ -26,12 +26,12 @@ export function NextLessonSection() {
   const viewer = useViewer();
   const isOnline = useIsOnline();
   const openLesson = useOpenLesson();
-  const { lessons, gap, refresh } = useCatalogue(instrument);
+  const { lessons, emptyReason, refresh } = useCatalogue(instrument);
   const progress = useLessonProgress();
 
-  if (gap === "loading" || !progress) return <Skeleton height={HERO_MIN_HEIGHT} />;
-  if (gap) {
-    const { title, message, retryLabel } = CATALOGUE_GAPS[gap];
+  if (emptyReason === "loading" || !progress) return <Skeleton height={HERO_MIN_HEIGHT} />;
+  if (emptyReason) {
+    const { title, message, retryLabel } = EMPTY_CATALOGUE_CONTENT[emptyReason];
     return (
       <HeroCard overline="Next lesson" title={title} subtitle={message}>
         {retryLabel && <Button label={retryLabel} variant="heroPrimary" onPress={refresh} />}

@@ -2,7 +2,7 @@ import VideoOff from "lucide-react-native/icons/video-off";
 import { useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { CatalogueGapView } from "@/src/components/lessons/CatalogueGapView";
+import { EmptyCatalogueView } from "@/src/components/lessons/EmptyCatalogueView";
 import { Button } from "@/src/components/ui/Button";
 import { NavigationHeader } from "@/src/components/ui/NavigationHeader";
 import { Screen } from "@/src/components/ui/Screen";
@@ -22,7 +22,7 @@ import { PlayerView } from "./PlayerView";
 
 export function LessonPlayerScreen({ navigation, route }: ScreenProps<"LessonPlayer">) {
   const { instrument, lessonId } = route.params;
-  const { lessons, gap, refresh } = useCatalogue(instrument);
+  const { lessons, emptyReason, refresh } = useCatalogue(instrument);
   const progress = useLessonProgress();
   const viewer = useViewer();
   const { width, height } = useWindowDimensions();
@@ -44,7 +44,7 @@ export function LessonPlayerScreen({ navigation, route }: ScreenProps<"LessonPla
   }
 
   if (!lesson || !progress) {
-    const isWithdrawn = progress && (gap === null || gap === "empty");
+    const isWithdrawn = progress && (emptyReason === null || emptyReason === "empty");
     return (
       <Screen header={<NavigationHeader />}>
         {isWithdrawn ? (
@@ -55,7 +55,7 @@ export function LessonPlayerScreen({ navigation, route }: ScreenProps<"LessonPla
             />
           </StatusView>
         ) : (
-          <CatalogueGapView gap={gap ?? "loading"} onRetry={refresh} />
+          <EmptyCatalogueView emptyReason={emptyReason ?? "loading"} onRetry={refresh} />
         )}
       </Screen>
     );

@@ -11,7 +11,7 @@ import { useLessonProgress } from "@/src/hooks/useLessonProgress";
 import { useProfile } from "@/src/hooks/useProfile";
 import { ThemeProvider } from "@/src/theme/useTheme";
 
-import { CatalogueGapView } from "./CatalogueGapView";
+import { EmptyCatalogueView } from "./EmptyCatalogueView";
 import { InstrumentSwitcher } from "./InstrumentSwitcher";
 import { LessonSearch } from "./LessonSearch";
 import { LevelBrowser } from "./LevelBrowser";
@@ -25,7 +25,7 @@ function CatalogueBrowser({ profile }: Props) {
   const catalogue = useCatalogue(instrument);
   const progress = useLessonProgress();
   const list =
-    progress && !catalogue.gap
+    progress && !catalogue.emptyReason
       ? {
           catalogue,
           progress,
@@ -56,7 +56,10 @@ function CatalogueBrowser({ profile }: Props) {
           {list ? (
             <LevelBrowser key={instrument} {...list} level={level} onChangeLevel={setLevel} />
           ) : (
-            <CatalogueGapView gap={catalogue.gap ?? "loading"} onRetry={catalogue.refresh} />
+            <EmptyCatalogueView
+              emptyReason={catalogue.emptyReason ?? "loading"}
+              onRetry={catalogue.refresh}
+            />
           )}
         </Screen>
       )}

@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/src/components/ui/Button";
 import { Skeleton } from "@/src/components/ui/Skeleton";
 import { StatusView } from "@/src/components/ui/StatusView";
-import type { CatalogueGap } from "@/src/hooks/useCatalogue";
+import type { EmptyReason } from "@/src/hooks/useCatalogue";
 import { spacing } from "@/src/theme/tokens";
 
-import { CATALOGUE_GAPS } from "./catalogueGaps";
+import { EMPTY_CATALOGUE_CONTENT } from "./emptyCatalogueContent";
 
-type Props = { gap: CatalogueGap; onRetry: () => void };
+type Props = { emptyReason: EmptyReason; onRetry: () => void };
 
-export function CatalogueGapView({ gap, onRetry }: Props) {
-  if (gap === "loading") {
+export function EmptyCatalogueView({ emptyReason, onRetry }: Props) {
+  if (emptyReason === "loading") {
     return (
       <View style={styles.skeletons}>
         <Skeleton height={50} />
@@ -21,7 +21,7 @@ export function CatalogueGapView({ gap, onRetry }: Props) {
       </View>
     );
   }
-  const { retryLabel, ...content } = CATALOGUE_GAPS[gap];
+  const { retryLabel, ...content } = EMPTY_CATALOGUE_CONTENT[emptyReason];
   return (
     <StatusView {...content}>
       {retryLabel && <Button label={retryLabel} icon={RotateCcw} onPress={onRetry} />}

@@ -3,12 +3,12 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 
 import type { IconSource } from "@/src/components/ui/Icon";
-import type { CatalogueGap } from "@/src/hooks/useCatalogue";
+import type { EmptyReason } from "@/src/hooks/useCatalogue";
 
 /** `retryLabel` is absent where the app retries by itself. */
-type GapContent = { icon: IconSource; title: string; message: string; retryLabel?: string };
+type EmptyContent = { icon: IconSource; title: string; message: string; retryLabel?: string };
 
-export const CATALOGUE_GAPS: Record<Exclude<CatalogueGap, "loading">, GapContent> = {
+export const EMPTY_CATALOGUE_CONTENT: Record<Exclude<EmptyReason, "loading">, EmptyContent> = {
   offline: {
     icon: WifiOff,
     title: "No lessons available offline",
