@@ -42,7 +42,6 @@ export type RootParams = {
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- How React Navigation types useNavigation.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It must be an interface.
     interface RootParamList extends RootParams {}
