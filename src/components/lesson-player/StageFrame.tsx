@@ -82,5 +82,6 @@ export function StageFrame({ picture, overlay, controls, isPlaying = false }: Pr
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   floating: { position: "absolute", left: 0, right: 0, bottom: 0 },
-  hidden: { display: "none" },
+  // On iOS, `display: "none"` would unmount the Speed sheet while it is open.
+  hidden: { opacity: 0, pointerEvents: "none" },
 });
