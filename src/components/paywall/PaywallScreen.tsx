@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { StatusBar } from "expo-status-bar";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -21,6 +22,7 @@ import { PaywallOffer } from "./PaywallOffer";
 export function PaywallScreen({ navigation }: ScreenProps<"Paywall">) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const { isPremium } = usePremium();
   const request = useBillingRequest();
   const frame = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
@@ -33,7 +35,7 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">) {
 
   return (
     <View style={[styles.screen, frame]}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <ScrollView
         bounces={false}
         style={{ backgroundColor: colors.background }}
