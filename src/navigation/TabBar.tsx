@@ -31,6 +31,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     backgroundColor: colors.surface,
     borderTopColor: colors.border,
     paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
   };
 
   function selectTab(route: (typeof state.routes)[number]): void {

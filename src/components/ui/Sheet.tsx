@@ -16,6 +16,12 @@ type Props = { isVisible: boolean; title: string; onClose: () => void; children:
 export function Sheet({ isVisible, title, onClose, children }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const frame = {
+    backgroundColor: colors.scrim,
+    paddingTop: insets.top + spacing.xl,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <Modal
       visible={isVisible}
@@ -27,13 +33,7 @@ export function Sheet({ isVisible, title, onClose, children }: Props) {
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.scrim,
-          { backgroundColor: colors.scrim, paddingTop: insets.top + spacing.xl },
-        ]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, frame]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.panel, { backgroundColor: colors.background }]}>
           <Row style={styles.header}>
