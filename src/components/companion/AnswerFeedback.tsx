@@ -1,12 +1,11 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
 
 import { Card } from "@/src/components/ui/Card";
 import { Icon } from "@/src/components/ui/Icon";
 import { Row } from "@/src/components/ui/Row";
 import { Text } from "@/src/components/ui/Text";
+import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
 import type { Answer } from "@/src/domain/drills/types";
 import { spacing } from "@/src/theme/tokens";
 
@@ -15,10 +14,7 @@ type Props = { answer: Answer };
 export function AnswerFeedback({ answer: { isCorrect, explanation } }: Props) {
   const verdict = isCorrect ? "That's right" : "Not quite";
   const color = isCorrect ? "inTune" : "danger";
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${verdict}. ${explanation}`),
-    [verdict, explanation],
-  );
+  useAnnouncement(`${verdict}. ${explanation}`);
   return (
     <Card
       role="status"

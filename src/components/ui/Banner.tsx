@@ -10,6 +10,7 @@ import { Icon } from "./Icon";
 import { Row } from "./Row";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 
 const VARIANTS = {
   info: { icon: Info, background: "accentSoft", content: "onAccentSoft" },
@@ -26,10 +27,12 @@ type Props = {
 export function Banner({ message, variant = "info", action }: Props) {
   const { colors } = useTheme();
   const { icon, background, content } = VARIANTS[variant];
+  const isError = variant === "error";
+  useAnnouncement(isError ? message : undefined);
   return (
     <Row
-      role={variant === "error" ? "alert" : "status"}
-      aria-live="polite"
+      role={isError ? "alert" : "status"}
+      aria-live={isError ? undefined : "polite"}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon source={icon} color={content} />

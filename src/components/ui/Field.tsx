@@ -4,11 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/src/theme/tokens";
 
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 type Props = { label: string; hint?: string; error?: string; children: ReactNode };
 
 /** A labelled control or group, with its hint or its error under it. */
 export function Field({ label, hint, error, children }: Props) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="overline" color="textMuted">
