@@ -1,4 +1,9 @@
-import { AudioModule, requestRecordingPermissionsAsync, type AudioStreamBuffer } from "expo-audio";
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  type AudioStreamBuffer,
+} from "expo-audio";
 
 import { setPlaybackMode } from "./audioMode";
 import type { Microphone, MicrophoneBuffer } from "./types";
@@ -14,6 +19,8 @@ function readFirstChannel({ data, channels, sampleRate }: AudioStreamBuffer): Mi
 export function createExpoMicrophone(): Microphone {
   return {
     async requestPermission() {
+      // On Android a request can pause the activity even when the permission is already granted.
+      if ((await getRecordingPermissionsAsync()).granted) return true;
       return (await requestRecordingPermissionsAsync()).granted;
     },
 

@@ -3,6 +3,7 @@ import type { AudioMode, AudioPlayerOptions, AudioStatus, AudioStreamBuffer } fr
 /** Stands in for expo-audio's native half, and logs the calls whose order matters on iOS. */
 export const device = {
   calls: [] as string[],
+  wasPermissionGranted: false,
   isPermissionGranted: true,
   isMicrophoneBusy: false,
   emitBuffer: undefined as ((buffer: AudioStreamBuffer) => void) | undefined,
@@ -12,11 +13,16 @@ export const device = {
 export function resetDevice() {
   Object.assign(device, {
     calls: [],
+    wasPermissionGranted: false,
     isPermissionGranted: true,
     isMicrophoneBusy: false,
     emitBuffer: undefined,
     emitStatus: undefined,
   });
+}
+
+export async function getRecordingPermissionsAsync() {
+  return { granted: device.wasPermissionGranted };
 }
 
 export async function requestRecordingPermissionsAsync() {

@@ -131,6 +131,14 @@ test("a denied permission plays and opens nothing", async () => {
   expect(device.calls).toEqual(["requestPermission"]);
 });
 
+test("a granted permission is not requested again", async () => {
+  device.wasPermissionGranted = true;
+  const recording = await startCountIn();
+  recording.cancel();
+
+  expect(device.calls[0]).toBe("setAudioMode playsInSilentMode=true");
+});
+
 test("a busy microphone fails and restores playback", async () => {
   device.isMicrophoneBusy = true;
   const recording = await startStream();
