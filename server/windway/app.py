@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 
 from windway.accounts.router import router as accounts_router
 from windway.body_limit import BodyLimitMiddleware
+from windway.cache_control import NoStoreMiddleware
 from windway.catalogue.media.router import router as media_router
 from windway.catalogue.publishing.router import router as publishing_router
 from windway.catalogue.router import router as catalogue_router
@@ -73,6 +74,7 @@ def create_api() -> FastAPI:
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     # The middleware skips video and images, which leaves JSON.
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     for router in ROUTERS:

@@ -13,6 +13,10 @@ def test_new_guest_has_no_entitlement(client, guest):
     }
 
 
+def test_entitlement_response_is_not_cacheable(client, guest):
+    assert client.get("/entitlement", headers=guest.headers).headers["Cache-Control"] == "no-store"
+
+
 def test_entitlement_requires_a_token(client):
     assert get_error(client.get("/entitlement")) == (401, "invalid_token")
 
