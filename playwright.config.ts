@@ -1,20 +1,23 @@
 import { defineConfig, type PlaywrightTestConfig } from "@playwright/test";
 
 import { getChromiumOptions } from "./scripts/chromium";
-import { getServerPython, getTestDatabaseUrl } from "./scripts/serverEnvironment";
+import {
+  getServerPython,
+  getTestDatabaseUrl,
+  TEST_API_PORT,
+  TEST_SERVER_ARGS,
+} from "./scripts/serverEnvironment";
 
 const APP_PORT = 8181;
-const API_PORT = 8100;
-const SMTP_PORT = 1125;
 const PREVIEW_DIRECTORY = "../artifacts/preview";
 
 const testServers: PlaywrightTestConfig["webServer"] = [
   {
     name: "server",
-    command: `"${getServerPython()}" -m dev --reset --host 127.0.0.1 --port ${API_PORT} --smtp-port ${SMTP_PORT}`,
+    command: `"${getServerPython()}" -m dev ${TEST_SERVER_ARGS.join(" ")}`,
     cwd: "server",
     env: { DATABASE_URL: getTestDatabaseUrl("e2e") },
-    url: `http://127.0.0.1:${API_PORT}/health`,
+    url: `http://127.0.0.1:${TEST_API_PORT}/health`,
     timeout: 120_000,
   },
   {
@@ -23,7 +26,7 @@ const testServers: PlaywrightTestConfig["webServer"] = [
       `npx expo export --platform web --dev --output-dir ${PREVIEW_DIRECTORY}` +
       ` && npx serve ${PREVIEW_DIRECTORY} --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${APP_PORT}`,
     cwd: "dev",
-    env: { API_PORT: String(API_PORT), NO_UPDATE_CHECK: "1" },
+    env: { API_PORT: String(TEST_API_PORT), NO_UPDATE_CHECK: "1" },
     url: `http://127.0.0.1:${APP_PORT}`,
     timeout: 600_000,
   },

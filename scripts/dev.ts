@@ -1,12 +1,10 @@
 // Starts the development server and Expo. Arguments are passed to `expo start`.
 import { spawn, type ChildProcess } from "node:child_process";
-import { createInterface } from "node:readline";
 
-import { getServerPython } from "./serverEnvironment";
+import { startDevServer } from "./devServer";
 
 const API_PORT = process.env.API_PORT ?? "8000";
 const SMTP_PORT = process.env.SMTP_PORT ?? "1025";
-const READY_MESSAGE = "Windway API listening";
 
 const children: ChildProcess[] = [];
 
@@ -37,19 +35,8 @@ function startExpo(): void {
   );
 }
 
-function startServer(onReady: () => void): void {
-  const args = ["-u", "-m", "dev", "--port", API_PORT, "--smtp-port", SMTP_PORT];
-  const server = spawn(getServerPython(), args, {
-    cwd: "server",
-    stdio: ["ignore", "pipe", "inherit"],
-  });
-  superviseChild(server);
-  createInterface(server.stdout).on("line", (line) => {
-    console.log(line);
-    if (line.startsWith(READY_MESSAGE)) onReady();
-  });
-}
-
 process.on("SIGINT", stopChildren);
 process.on("SIGTERM", stopChildren);
-startServer(startExpo);
+superviseChild(
+  startDevServer(["--port", API_PORT, "--smtp-port", SMTP_PORT], process.env, startExpo),
+);

@@ -20,3 +20,12 @@ export function getTestDatabaseUrl(suffix: string): string {
   url.pathname += `_${suffix}`;
   return url.href;
 }
+
+export const TEST_API_PORT = 8100;
+/** Arguments of `python -m dev` for an empty server on the test ports. */
+export const TEST_SERVER_ARGS = [
+  "--reset",
+  "--host=127.0.0.1",
+  `--port=${TEST_API_PORT}`,
+  "--smtp-port=1125",
+];

@@ -2,14 +2,15 @@ import "@/scripts/registerSqlImports";
 
 import { randomUUID } from "node:crypto";
 
+import { TEST_API_PORT } from "@/scripts/serverEnvironment";
 import { createAppServices, type Adapters, type AppServices } from "@/src/services/appServices";
 import { systemClock } from "@/src/services/clock";
 import { signInAs } from "@/src/testing/accounts";
 import { createTestAdapters } from "@/src/testing/testAdapters";
 
-/** The server of `npm run dev` listens on 8000, and the one that Playwright starts on 8100. */
+/** The server of `npm run dev` listens on 8000. */
 export const API_URL =
-  process.env.E2E_API_URL ?? `http://127.0.0.1:${process.env.E2E_APP_URL ? 8000 : 8100}`;
+  process.env.E2E_API_URL ?? `http://127.0.0.1:${process.env.E2E_APP_URL ? 8000 : TEST_API_PORT}`;
 
 export function createEmail(): string {
   return `player-${randomUUID().slice(0, 13)}@example.com`;
