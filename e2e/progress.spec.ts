@@ -81,6 +81,16 @@ test("invalid fields show their errors, and the corrected form saves", async ({ 
   await expect(page.getByRole("heading", { name: "Yesterday" })).toBeVisible();
 });
 
+test("the focused note stays visible when the viewport shrinks", async ({ page }) => {
+  await openManualLog(page);
+  const note = page.getByRole("textbox", { name: "Note" });
+  await note.focus();
+
+  await page.setViewportSize({ width: 390, height: 420 });
+
+  await expect(note).toBeInViewport({ ratio: 1 });
+});
+
 test("typed text is discarded only after a question", async ({ page }) => {
   await openManualLog(page);
   await fillLog(page, { minutes: 25, note: "Bars 12 to 20" });

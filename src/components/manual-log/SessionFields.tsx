@@ -31,9 +31,11 @@ type Props = {
   latestDate: LocalDate;
   types: SessionType[];
   onChange: (changes: Partial<SessionDraft>) => void;
+  onNoteFocusChange: (isFocused: boolean) => void;
 };
 
-export function SessionFields({ draft, errors, latestDate, types, onChange }: Props) {
+export function SessionFields(props: Props) {
+  const { draft, errors, latestDate, types, onChange, onNoteFocusChange } = props;
   const { DatePicker } = useServices();
   const today = useToday();
   const recentDays = [today, shiftDate(today, -1)];
@@ -98,6 +100,8 @@ export function SessionFields({ draft, errors, latestDate, types, onChange }: Pr
           value={draft.note}
           hasError={!!errors.note}
           onChangeText={(note) => onChange({ note })}
+          onFocus={() => onNoteFocusChange(true)}
+          onBlur={() => onNoteFocusChange(false)}
           style={styles.note}
         />
       </Field>

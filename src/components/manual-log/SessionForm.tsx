@@ -40,6 +40,7 @@ export function SessionForm({ session, isDeleted = false }: Props) {
   // Only edited fields are held, so that the others follow changes synced from another device.
   const [edits, setEdits] = useState<Partial<SessionDraft>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
 
   const savedDraft = createDraft(openingDate, session);
   const draft = { ...savedDraft, ...edits };
@@ -66,6 +67,8 @@ export function SessionForm({ session, isDeleted = false }: Props) {
   return (
     <Screen
       header={<NavigationHeader title={session ? "Edit session" : "Manual Log"} />}
+      // iOS does not scroll a focused multiline input above the keyboard. The note is the last field.
+      scrollAnchor={isNoteFocused ? "end" : undefined}
       footer={
         <>
           {save.isError && (
@@ -95,6 +98,7 @@ export function SessionForm({ session, isDeleted = false }: Props) {
         latestDate={latestDate}
         types={listSelectableTypes(savedDraft.type)}
         onChange={(changes) => setEdits((previous) => ({ ...previous, ...changes }))}
+        onNoteFocusChange={setIsNoteFocused}
       />
       {session && !isDeleted && (
         <Button

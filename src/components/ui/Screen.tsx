@@ -19,7 +19,7 @@ type Props = {
   isWide?: boolean;
   /** A dark, full-bleed background, which also makes the status bar light. */
   heroColor?: string;
-  /** Scrolls to this edge whenever the content changes size. */
+  /** Scrolls to this edge whenever the content or its viewport changes size. */
   scrollAnchor?: "start" | "end";
   children: ReactNode;
 };
@@ -67,6 +67,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollView}
+            onLayout={scrollToAnchor}
             onContentSizeChange={scrollToAnchor}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content, contentEnd]}
