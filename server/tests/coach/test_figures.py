@@ -50,10 +50,25 @@ def test_mastered_scale_gets_a_faster_tempo():
     assert compose(WHAT_TO_PRACTISE, attempts=[attempt]).answer.exercises[0].tempo == 84
 
 
+def test_weak_long_tone_is_recommended_before_a_newer_mastered_scale():
+    scale = create_scale_attempt(
+        pitch=97, rhythm=96, tone=95, recordedAt="2026-03-02T11:00:00.000Z"
+    )
+    draft = compose(WHAT_TO_PRACTISE, attempts=[scale, create_long_tone_attempt()])
+    assert draft.answer.exercises[0].kind == "longTone"
+
+
+def test_note_played_twice_in_an_attempt_counts_once_in_its_mean():
+    attempt = create_scale_attempt({62: 10})
+    attempt["noteResults"].append({"expectedMidi": 60, "status": "detected", "centsAvg": 30})
+    text = compose_text(WHAT_TO_PRACTISE, attempts=[attempt, create_scale_attempt({62: 40})])
+    assert "D4 averaged 30 cents sharp across 2 takes" in text
+
+
 def test_recurring_note_is_named_in_written_pitch_with_its_fix():
     attempts = [create_scale_attempt({62: 20}), create_scale_attempt({62: 28, 69: -30})]
     text = compose_text(WHAT_TO_PRACTISE, attempts=attempts)
-    assert "D4 averaged 24 cents sharp across 2 recordings. Push out the third valve slide" in text
+    assert "D4 averaged 24 cents sharp across 2 takes. Push out the third valve slide" in text
 
 
 def test_notes_that_all_lean_one_way_get_advice_to_retune():
@@ -63,7 +78,7 @@ def test_notes_that_all_lean_one_way_get_advice_to_retune():
 
 def test_attempts_on_another_instrument_are_ignored():
     text = compose_text(WHAT_TO_PRACTISE, "flute", attempts=[create_long_tone_attempt()])
-    assert "no flute recordings" in text
+    assert "no flute takes" in text
 
 
 def test_gap_in_practice_is_mentioned():

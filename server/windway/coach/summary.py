@@ -123,10 +123,12 @@ def find_trend(attempts: list[CoachAttempt]) -> tuple[CoachAttempt, CoachAttempt
 def list_note_tunings(
     attempts: list[CoachAttempt], transposition: TranspositionRow
 ) -> list[NoteTuning]:
-    """Return the mean tuning of each detected note. Recurring faults come first."""
-    cents: dict[int, list[float]] = defaultdict(list)
+    """Return the mean tuning of each detected note. Recurring faults come first.
+
+    Each attempt has equal weight, as in the app's intonation map.
+    """
+    cents: dict[int, dict[int, list[float]]] = defaultdict(lambda: defaultdict(list))
     names: dict[int, str] = {}
-    attempt_indexes: dict[int, set[int]] = defaultdict(set)
     lowest, highest = transposition.full_range
     for index, attempt in enumerate(attempts):
         for result in attempt.note_results:
@@ -134,12 +136,13 @@ def list_note_tunings(
             if result.status != "detected" or result.cents_avg is None:
                 continue
             if lowest <= midi <= highest:
-                cents[midi].append(result.cents_avg)
+                cents[midi][index].append(result.cents_avg)
                 names.setdefault(midi, spell_attempt_note(attempt, midi))
-                attempt_indexes[midi].add(index)
     tunings = [
-        NoteTuning(midi, names[midi], round(fmean(values)), len(attempt_indexes[midi]))
-        for midi, values in cents.items()
+        NoteTuning(
+            midi, names[midi], round(fmean(map(fmean, by_attempt.values()))), len(by_attempt)
+        )
+        for midi, by_attempt in cents.items()
     ]
     return sorted(
         tunings,

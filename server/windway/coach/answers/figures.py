@@ -62,7 +62,7 @@ def describe_weakest_skill(player: Player) -> str:
     if len(player.attempts) < 2:
         return ""
     skill, score = find_weakest_skill(player.attempts)
-    return f"Across your recent recordings, {skill} is your lowest score, averaging {score}."
+    return f"Across your recent takes, {skill} is your lowest score, averaging {score}."
 
 
 def describe_trend(player: Player) -> str:
@@ -104,7 +104,7 @@ def describe_note(note: NoteTuning) -> str:
     tuning = format_cents(note.cents) if note.cents else "exactly in tune"
     if note.attempt_count == 1:
         return f"Your {name} was {tuning} when you last recorded it."
-    return f"Your {name} averaged {tuning} across {note.attempt_count} recordings."
+    return f"Your {name} averaged {tuning} across {note.attempt_count} takes."
 
 
 def find_lean(notes: list[NoteTuning]) -> Direction | None:

@@ -53,7 +53,7 @@ def _recommend_first_recording(player: Player) -> Answer:
     long_tone, scale = player.create_long_tone(), player.create_scale()
     findings = figures.describe_long_tones(player) or join_sentences(
         figures.describe_week(player),
-        f"I have no {player.context.instrument} recordings of yours to go on yet.",
+        f"I have no {player.context.instrument} takes of yours to go on yet.",
     )
     advice = (
         f"Today, record a {format_exercise(long_tone)} for {long_tone.duration_sec} seconds, then "
@@ -72,7 +72,7 @@ def _recommend_first_recording(player: Player) -> Answer:
 def choose_focus(player: Player, attempts: list[CoachAttempt], skill: Skill | None = None) -> Focus:
     """Work on `skill`, or else on the weakest one in `attempts`, which is not empty."""
     if skill is None:
-        if min(get_skill_scores(attempts[0]).values()) >= MASTERED_SCORE:
+        if _has_mastered_latest(attempts):
             return _raise_difficulty(attempts[0])
         skill, _ = find_weakest_skill(attempts)
     attempt = next(item for item in attempts if skill in get_skill_scores(item))
@@ -98,6 +98,15 @@ def choose_focus(player: Player, attempts: list[CoachAttempt], skill: Skill | No
     return Focus(advice, long_tone_exercise, "wobble" if skill == "tone" else "long-tones")
 
 
+def _has_mastered_latest(attempts: list[CoachAttempt]) -> bool:
+    """Whether the latest scale and the latest long tone reach MASTERED_SCORE in every skill."""
+    latest_by_kind = {attempt.exercise.kind: attempt for attempt in reversed(attempts)}
+    return all(
+        min(get_skill_scores(attempt).values()) >= MASTERED_SCORE
+        for attempt in latest_by_kind.values()
+    )
+
+
 def _slow_scale(attempt: CoachAttempt, scale: ScalePreset, skill: Skill) -> Focus:
     tempo = max(MIN_TEMPO_BPM, scale.tempo - SLOW_DOWN_BPM)
     slower_scale = scale.model_copy(update={"tempo": tempo})
@@ -115,10 +124,11 @@ def _slow_scale(attempt: CoachAttempt, scale: ScalePreset, skill: Skill) -> Focu
 
 def _raise_difficulty(attempt: CoachAttempt) -> Focus:
     exercise = shift_exercise(attempt.exercise, 0)
+    praise = f"Your {format_exercise(exercise)} is secure."
     if exercise.kind == "scale":
         tempo = min(MAX_TEMPO_BPM, exercise.tempo + TEMPO_STEP_BPM)
-        advice = f"That is secure. Try it at {tempo} BPM, then move on to a new key."
+        advice = f"{praise} Try it at {tempo} BPM, then move on to a new key."
         return Focus(advice, exercise.model_copy(update={"tempo": tempo}), "scales")
     duration_sec = min(MAX_LONG_TONE_SEC, exercise.duration_sec + DURATION_STEP_SEC)
-    advice = f"That is secure. Hold it for {duration_sec} seconds, then try a higher note."
+    advice = f"{praise} Hold it for {duration_sec} seconds, then try a higher note."
     return Focus(advice, exercise.model_copy(update={"duration_sec": duration_sec}), "long-tones")
