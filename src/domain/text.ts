@@ -6,3 +6,8 @@ export function formatCount(count: number, noun: string): string {
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Counts the code points of `text` without its outer white space, as the server does. */
+export function getTrimmedLength(text: string): number {
+  return Array.from(text.trim()).length;
+}

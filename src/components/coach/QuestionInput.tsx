@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { Text } from "@/src/components/ui/Text";
 import { TextInput } from "@/src/components/ui/TextInput";
-import { getQuestionLength, MAX_QUESTION_LENGTH } from "@/src/domain/coach/messages";
-import { formatCount } from "@/src/domain/text";
+import { MAX_QUESTION_LENGTH } from "@/src/domain/coach/messages";
+import { formatCount, getTrimmedLength } from "@/src/domain/text";
 import { useProfile } from "@/src/hooks/useProfile";
 import { sizes, spacing } from "@/src/theme/tokens";
 
@@ -20,7 +20,7 @@ type Props = { canSend: boolean; onSend: (text: string) => void };
 export function QuestionInput({ canSend, onSend }: Props) {
   const { instrument } = useProfile();
   const [text, setText] = useState("");
-  const length = getQuestionLength(text);
+  const length = getTrimmedLength(text);
   const remainingCount = MAX_QUESTION_LENGTH - length;
   const isTooLong = remainingCount < 0;
 

@@ -7,7 +7,6 @@ import { TextInput } from "@/src/components/ui/TextInput";
 import { formatDay, shiftDate } from "@/src/domain/progress/dates";
 import {
   EARLIEST_DATE,
-  getNoteLength,
   MAX_NOTE_LENGTH,
   SESSION_LIMITS_MIN,
   type SessionDraft,
@@ -15,6 +14,7 @@ import {
 } from "@/src/domain/progress/sessionForm";
 import { SESSION_TYPE_LABELS } from "@/src/domain/progress/sessionTypes";
 import type { LocalDate, SessionType } from "@/src/domain/records";
+import { getTrimmedLength } from "@/src/domain/text";
 import { useServices } from "@/src/hooks/useServices";
 import { useToday } from "@/src/hooks/useToday";
 import { spacing } from "@/src/theme/tokens";
@@ -39,7 +39,7 @@ export function SessionFields(props: Props) {
   const { DatePicker } = useServices();
   const today = useToday();
   const recentDays = [today, shiftDate(today, -1)];
-  const noteLength = `${getNoteLength(draft.note)} of ${MAX_NOTE_LENGTH} characters`;
+  const noteLength = `${getTrimmedLength(draft.note)} of ${MAX_NOTE_LENGTH} characters`;
   return (
     <>
       <Field label="Date" error={errors.date}>

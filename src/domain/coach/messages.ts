@@ -17,8 +17,3 @@ export type CoachMessage = {
   status: "sending" | "sent" | "failed";
   createdAt: Timestamp;
 };
-
-/** Counts code points after trimming, as the server does. */
-export function getQuestionLength(text: string): number {
-  return Array.from(text.trim()).length;
-}

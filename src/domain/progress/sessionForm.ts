@@ -7,6 +7,7 @@ import {
   type PracticeSession,
   type SessionType,
 } from "@/src/domain/records";
+import { getTrimmedLength } from "@/src/domain/text";
 
 export const SESSION_LIMITS_MIN = { min: 1, max: 600 } as const;
 export const MAX_NOTE_LENGTH = 500;
@@ -28,11 +29,6 @@ const MINUTES_ERROR = `Enter whole minutes from ${SESSION_LIMITS_MIN.min} to ${S
 /** With the `u` flag this matches only unpaired surrogates, which UTF-8 cannot encode. */
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
 
-/** Counts code points, as the server does, without the white space that saving trims. */
-export function getNoteLength(note: string): number {
-  return Array.from(note.trim()).length;
-}
-
 const minutesSchema = z
   .string()
   .transform((text) => text.normalize("NFKC").trim())
@@ -48,7 +44,7 @@ const minutesSchema = z
 const noteSchema = z
   .string()
   .refine(
-    (note) => getNoteLength(note) <= MAX_NOTE_LENGTH,
+    (note) => getTrimmedLength(note) <= MAX_NOTE_LENGTH,
     `Shorten your note to ${MAX_NOTE_LENGTH} characters.`,
   )
   .transform((note) => note.trim().replace(LONE_SURROGATES, "\uFFFD"));
