@@ -43,7 +43,7 @@ export type IntonationMap = {
   notes: MappedNote[];
   /** The consistently sharp or flat notes, furthest first. */
   offNotes: OffNote[];
-  /** Set when nearly all notes deviate in one direction. General advice on single notes is then left out. */
+  /** Set when nearly all notes deviate one way. It replaces general advice on single notes. */
   retuneAdvice: string | null;
 };
 

@@ -1,7 +1,7 @@
 export type PeriodEstimate = {
   /** In samples. */
   period: number;
-  /** Share of the power that does not repeat: 0 for a periodic signal, about 1 for noise. */
+  /** Fraction of the power that does not repeat: 0 for a periodic signal, about 1 for noise. */
   aperiodicity: number;
 };
 
