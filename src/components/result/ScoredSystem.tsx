@@ -31,7 +31,7 @@ type Props = {
   onSelect: (index: number) => void;
 };
 
-/** One system of the staff, with each note's cents bar, name and timing in a column under it. */
+/** One system of the staff, with each note's name, timing and cents bar in a column under it. */
 export function ScoredSystem({ system, staff, notes, selectedIndex, onSelect }: Props) {
   const { colors } = useTheme();
   const limitCents = getLimitCents(notes);
@@ -61,12 +61,6 @@ export function ScoredSystem({ system, staff, notes, selectedIndex, onSelect }: 
         />
       )}
       {staff}
-      <CentsBars
-        bars={bars}
-        width={system.width}
-        limitCents={limitCents}
-        hasAxisLabels={system.notes[0].index === 0}
-      />
       <View aria-hidden style={{ height: NAME_HEIGHT + (hasTimingMarks ? TIMING_ICON_SIZE : 0) }}>
         {bars.map(({ note, x }) => (
           <View key={note.index} style={[styles.name, { left: x - HIGHLIGHT_WIDTH / 2 }]}>
@@ -84,6 +78,12 @@ export function ScoredSystem({ system, staff, notes, selectedIndex, onSelect }: 
           </View>
         ))}
       </View>
+      <CentsBars
+        bars={bars}
+        width={system.width}
+        limitCents={limitCents}
+        hasAxisLabels={system.notes[0].index === 0}
+      />
       <Touchable
         aria-label={bars.map(({ note }) => formatSpokenResult(note)).join(". ")}
         style={StyleSheet.absoluteFill}
@@ -95,7 +95,7 @@ export function ScoredSystem({ system, staff, notes, selectedIndex, onSelect }: 
 }
 
 const styles = StyleSheet.create({
-  system: { paddingBottom: spacing.xs, marginBottom: spacing.sm },
+  system: { marginBottom: spacing.sm },
   highlight: {
     position: "absolute",
     top: 0,
