@@ -27,9 +27,9 @@ function GoalAction({ label, onPress }: { label: string; onPress: () => void }) 
   );
 }
 
-type Props = { goal: Goal; exercise: Exercise; onRecord: (exercise: Exercise) => void };
+type Props = { goal: Goal; exercise: Exercise };
 
-export function GoalCard({ goal, exercise, onRecord }: Props) {
+export function GoalCard({ goal, exercise }: Props) {
   const openExercise = useOpenExercise();
   const { headline, finding, fix, worstNote, challenge } = goal;
   const isReadyToMoveOn = challenge !== null && worstNote?.verdict === "inTune";
@@ -57,7 +57,7 @@ export function GoalCard({ goal, exercise, onRecord }: Props) {
       {challenge && (
         <GoalAction
           label={`Try it at ${formatChallenge(challenge)}`}
-          onPress={() => onRecord(challenge)}
+          onPress={() => openExercise(challenge)}
         />
       )}
     </Card>

@@ -9,7 +9,6 @@ import { Text } from "@/src/components/ui/Text";
 import { listScoringNotices } from "@/src/domain/feedback/diagnosis";
 import { buildGoal } from "@/src/domain/feedback/goal";
 import { listNoteFeedback } from "@/src/domain/feedback/noteFeedback";
-import type { Exercise } from "@/src/domain/music/exercise";
 import { formatDate } from "@/src/domain/progress/dates";
 import type { AttemptResult } from "@/src/hooks/useAttempts";
 import { useIsWide } from "@/src/theme/breakpoints";
@@ -21,9 +20,9 @@ import { RecordingPlayer } from "./RecordingPlayer";
 import { ScaleChart } from "./ScaleChart";
 import { ScoreCard } from "./ScoreCard";
 
-type Props = { result: AttemptResult; isNew: boolean; onRecord: (exercise: Exercise) => void };
+type Props = { result: AttemptResult; isNew: boolean };
 
-export function ResultDetails({ result, isNew, onRecord }: Props) {
+export function ResultDetails({ result, isNew }: Props) {
   const isWide = useIsWide();
   const { attempt } = result;
   const { exercise } = attempt;
@@ -44,7 +43,7 @@ export function ResultDetails({ result, isNew, onRecord }: Props) {
         {listScoringNotices(attempt).map((notice) => (
           <Banner key={notice} message={notice} />
         ))}
-        <GoalCard goal={buildGoal(attempt)} exercise={exercise} onRecord={onRecord} />
+        <GoalCard goal={buildGoal(attempt)} exercise={exercise} />
       </View>
       <View style={[styles.column, isWide && styles.half]}>
         {exercise.kind === "scale" ? (

@@ -98,7 +98,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<"Result">) {
         </Row>
       }
     >
-      <ResultDetails result={result} isNew={isNew} onRecord={record} />
+      <ResultDetails result={result} isNew={isNew} />
       <ConfirmSheet
         isVisible={isConfirmingDeletion}
         title="Delete this take?"
