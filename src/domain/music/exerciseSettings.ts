@@ -1,3 +1,5 @@
+import { Note } from "tonal";
+
 import {
   type Exercise,
   type LongToneExercise,
@@ -89,9 +91,10 @@ export function getConcertName(exercise: Exercise): string {
   const { soundingOffset } = getTransposition(exercise.transposition);
   if (exercise.kind === "scale")
     return getScaleKey(getChroma(exercise.key) + soundingOffset, exercise.mode);
-  return soundingOffset === 0
-    ? exercise.note
-    : getNoteName(getMidi(exercise.note) + soundingOffset);
+  if (soundingOffset === 0) return exercise.note;
+  const soundingMidi = getMidi(exercise.note) + soundingOffset;
+  // A written flat keeps a flat name: written Eb4 on a B♭ instrument is Db4, not C#4.
+  return Note.get(exercise.note).alt < 0 ? Note.fromMidi(soundingMidi) : getNoteName(soundingMidi);
 }
 
 function getWrittenRange(exercise: Exercise): MidiRange {

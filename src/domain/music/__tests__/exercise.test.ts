@@ -28,6 +28,10 @@ function listScales(transposition: (typeof TRANSPOSITIONS)[number]["id"], octave
   );
 }
 
+test("a long tone on a written flat has a flat concert name", () => {
+  expect(getConcertName({ ...trumpetTone, note: "Eb4" })).toBe("Db4");
+});
+
 describe.each(TRANSPOSITIONS)("$id", (row) => {
   test("the default scale is concert B♭", () => {
     expect(getConcertName(createDefaultScale(row.id))).toBe("Bb");
