@@ -65,7 +65,7 @@ export function PracticeScreen() {
         />
         <ListRow
           title="Manual Log"
-          subtitle="Add practice away from the app"
+          subtitle="Add a rehearsal or other practice"
           leading={<IconBadge icon={NotebookPen} />}
           onPress={() => navigation.navigate("ManualLog")}
         />

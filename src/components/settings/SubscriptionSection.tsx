@@ -47,7 +47,7 @@ export function SubscriptionSection() {
         />
         <ListRow
           title="Theory & Ear"
-          subtitle={`Theory, ear training and solfège${premium.isPremium ? "" : ", with Premium"}`}
+          subtitle={`Drills and solfège${premium.isPremium ? "" : ", with Premium"}`}
           leading={<IconBadge icon={Ear} />}
           onPress={() => navigation.navigate("Companion")}
         />

@@ -13,10 +13,10 @@ export function getGreeting(now: Date): string {
   return now.getHours() < EVENING_HOUR ? "Good afternoon" : "Good evening";
 }
 
-/** Completes "since ...": "your last try", "yesterday", "Thursday" or "4 March". */
+/** Completes "since ...": "your last take", "yesterday", "Thursday" or "4 March". */
 function formatEarlierDay(earlier: Date, now: Date): string {
   const ageDays = differenceInCalendarDays(now, earlier);
-  if (ageDays <= 0) return "your last try";
+  if (ageDays <= 0) return "your last take";
   if (ageDays === 1) return "yesterday";
   return format(earlier, ageDays <= MAX_WEEKDAY_AGE_DAYS ? "EEEE" : "d MMMM");
 }
@@ -27,7 +27,7 @@ export function formatScoreChange(
   previous: Pick<Attempt, "overall" | "recordedAt"> | null,
   now: Date,
 ): string {
-  if (!previous) return "Your first try at this";
+  if (!previous) return "Your first take of this";
   const change = attempt.overall - previous.overall;
   const since = `since ${formatEarlierDay(new Date(previous.recordedAt), now)}`;
   if (change === 0) return `Steady ${since}`;

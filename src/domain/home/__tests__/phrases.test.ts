@@ -11,7 +11,7 @@ test.each([
 });
 
 test.each([
-  [82, new Date(2027, 2, 10, 8), "Up 4 since your last try"],
+  [82, new Date(2027, 2, 10, 8), "Up 4 since your last take"],
   [90, new Date(2027, 2, 9, 23), "Down 4 since yesterday"],
   [86, new Date(2027, 2, 4), "Steady since Thursday"],
   [80, new Date(2027, 2, 3), "Up 6 since 3 March"],
