@@ -32,6 +32,11 @@ export function MinutesChart({ days, targetMin }: Props) {
   const today = days[days.length - 1].date;
   const labels = days.length <= daysInWeek ? WEEKDAY_LABELS : DATE_LABELS;
 
+  function getBarColor(minutes: number): string {
+    if (minutes === 0) return colors.surfaceMuted;
+    return minutes >= targetMin ? colors.accent : colors.accentMuted;
+  }
+
   function renderChart(width: number) {
     const plot = { ...PLOT, width };
     const minutes = days.map((day) => day.minutes);
@@ -64,7 +69,7 @@ export function MinutesChart({ days, targetMin }: Props) {
               <Rect
                 key={index}
                 {...bar}
-                fill={minutes[index] >= targetMin ? colors.accent : colors.accentMuted}
+                fill={getBarColor(minutes[index])}
               />
             ))}
           </Svg>

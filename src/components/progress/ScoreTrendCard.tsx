@@ -43,7 +43,13 @@ export function ScoreTrendCard({ trends }: Props) {
           </Text>
         )}
       </Row>
-      <TrendChart {...selection} trend={trend} />
+      {trend.points.length > 1 ? (
+        <TrendChart {...selection} trend={trend} />
+      ) : (
+        <Text color="textMuted">
+          One take so far, which scored {point.overall}. Record it again to see a trend.
+        </Text>
+      )}
       <Button
         label={`See result from ${formatDate(point.recordedAt, "d MMM")}`}
         variant="secondary"
