@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import Music from "lucide-react-native/icons/music";
 import Play from "lucide-react-native/icons/play";
 
 import { EMPTY_CATALOGUE_CONTENT } from "@/src/components/lessons/emptyCatalogueContent";
@@ -88,6 +89,16 @@ export function NextLessonSection() {
         onPress={() => openLesson(lesson)}
       />
       {freeLesson && renderAlternative(freeLesson, "Your next free lesson")}
+      {recommendation.kind === "locked" && !freeLesson && (
+        <Card isFlush>
+          <ListRow
+            title="Keep practising for free"
+            subtitle="Scales, long tones and the tuner"
+            leading={<IconBadge icon={Music} />}
+            onPress={() => navigation.navigate("Tabs", { screen: "Practice" })}
+          />
+        </Card>
+      )}
       {!isOnline && (
         <Banner variant="offline" message="You're offline. Videos need a connection." />
       )}
