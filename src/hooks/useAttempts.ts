@@ -1,4 +1,8 @@
-import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
+import {
+  keepPreviousData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
 import { buildGoal, formatGoalText } from "@/src/domain/feedback/goal";
@@ -52,7 +56,9 @@ export function useBestScore(exercise: Exercise): number | null {
 }
 
 export function useRecentAttempts(limit: number): UseQueryResult<Attempt[]> {
-  return useRecordQuery(["recentAttempts", limit], (scope) => listRecentAttempts(scope, limit));
+  return useRecordQuery(["recentAttempts", limit], (scope) => listRecentAttempts(scope, limit), {
+    placeholderData: keepPreviousData,
+  });
 }
 
 /** Saves the attempt with its session and audio, and returns the attempt's id. */

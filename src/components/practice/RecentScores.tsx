@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { ListRow } from "@/src/components/ui/ListRow";
 import { ProgressRing } from "@/src/components/ui/ProgressRing";
@@ -11,12 +13,15 @@ import { MAX_SCORE } from "@/src/domain/scoring/constants";
 import { useRecentAttempts } from "@/src/hooks/useAttempts";
 import { spacing } from "@/src/theme/tokens";
 
-const ATTEMPT_COUNT = 3;
+const INITIAL_ATTEMPT_COUNT = 3;
+const PAGE_ATTEMPT_COUNT = 20;
 
 /** Shows nothing until there is a score. */
 export function RecentScores() {
   const navigation = useNavigation();
-  const { data: attempts = [] } = useRecentAttempts(ATTEMPT_COUNT);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ATTEMPT_COUNT);
+  // The extra row indicates that there is another page.
+  const { data: attempts = [] } = useRecentAttempts(visibleCount + 1);
   if (attempts.length === 0) return null;
   return (
     <>
@@ -24,7 +29,7 @@ export function RecentScores() {
         Recent takes
       </Text>
       <Card isFlush>
-        {attempts.map(({ id, exercise, overall, recordedAt }) => (
+        {attempts.slice(0, visibleCount).map(({ id, exercise, overall, recordedAt }) => (
           <ListRow
             key={id}
             title={formatExerciseTitle(exercise)}
@@ -41,6 +46,13 @@ export function RecentScores() {
           />
         ))}
       </Card>
+      {attempts.length > visibleCount && (
+        <Button
+          label="Show earlier takes"
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + PAGE_ATTEMPT_COUNT)}
+        />
+      )}
     </>
   );
 }
