@@ -31,12 +31,14 @@ export function InstrumentSwitcher({ instrument, onChange }: Props) {
       <Touchable
         aria-label={`${name}, switch instrument`}
         onPress={() => setIsOpen(true)}
-        style={[styles.pill, isNarrow && styles.narrowPill, { backgroundColor: colors.accentSoft }]}
+        style={[styles.pill, { backgroundColor: colors.accentSoft }]}
       >
-        {!isNarrow && <InstrumentArt instrument={instrument} size={22} color={colors.accent} />}
-        <Text variant="smallBold" color="onAccentSoft">
-          {name}
-        </Text>
+        <InstrumentArt instrument={instrument} size={22} color={colors.accent} />
+        {!isNarrow && (
+          <Text variant="smallBold" color="onAccentSoft">
+            {name}
+          </Text>
+        )}
         <Icon source={ChevronDown} color="onAccentSoft" size={16} />
       </Touchable>
       <Sheet isVisible={isOpen} title="Browse lessons for" onClose={() => setIsOpen(false)}>
@@ -57,5 +59,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
-  narrowPill: { gap: 0, paddingLeft: 10, paddingRight: spacing.xs },
 });
