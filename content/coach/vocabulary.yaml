@@ -4,6 +4,7 @@
 spellings:
   you: u, ya
   your: ur
+  are: r
   please: pls, plz
   what: wat, wht, wot
   how: hw
@@ -36,6 +37,16 @@ spellings:
   sixth: 6th
   seventh: 7th
   first: 1st
+  people: ppl
+  enough: enuf
+  something: smth, sth
+  with: w
+  about: abt
+  really: rly, rlly
+  tomorrow: tmrw, tmr
+  practise: prac
+  piccolo: picc
+  bassoon: bsn
 
 # The phrases in each list are replaced by its key. Inflections need no entry of their own.
 synonyms:
@@ -58,7 +69,7 @@ synonyms:
   have: ive
   what: whats
   instrument: >-
-    flute, oboe, clarinet, saxophone, sax, trumpet, cornet, trombone, euphonium, tuba, bassoon,
+    flute, oboe, clarinet, saxophone, sax, saxes, trumpet, cornet, trombone, euphonium, tuba, bassoon,
     french horn, my horn, the horn, axe
   mouthpiece: mouth piece, mpc
   headjoint: head joint, head part, head piece
@@ -130,7 +141,9 @@ synonyms:
   gurgle: bubbling, bubbly, gargle, glug, burble, gurgly
   wobble: wobbly, warble, tremble, trembly
   temperature: cold weather, hot weather, bad weather, wet weather, weather affect
-  school: high school, middle school, junior high, highschool
+  school: >-
+    high school, middle school, junior high, highschool, sixth grade, seventh grade, eighth grade,
+    ninth grade, 8th grade, 9th grade, 10th grade
   sharp: sharper
   flat: flatter
   thin: thinner
@@ -199,9 +212,9 @@ neutralWords: >-
   sunday, weekend, january, february, april, june, july, august, september, october, november,
   december, christmas, summer, semester, here, player, whether, best, good, need, make, dizzy, numb, hurt, pain, painful,
   ache, sore, tingling, faint, bleeding, swollen, headache, lightheaded, depressed, suicide,
-  suicidal, sparkly, woozy, giddy, cramp, bruise, blister, bullied
+  hi, hey, hello, coach, ok, okay, thanks, man, mate, buddy, bruh, yall, tbh, ngl, btw, rn, lmao, wtf, suicidal, sparkly, woozy, giddy, cramp, bruise, blister, bullied
 
-# One of these marks a question as being about music, whatever else it says.
+# One of these marks a question as being about music, so that it may hold words that no topic has.
 musicWords: >-
   instrument, horn, piccolo, music, musical, musician, note, notename, scale, tone, pitch, rhythm,
   tempo, practise, play, band, orchestra, ensemble, rehearsal, concert, conductor, solo, audition,
@@ -212,15 +225,20 @@ musicWords: >-
   jazz, improvise, improv, etude, repertoire, squeak, airy, sharp, flat, sound, blow, crescendo,
   metersign, triplet, syncopation, melody, phrase, phrasing, braces, marching, sousaphone,
   perform, abrsm, breath, air, lung, range, technique, position, finger, thumb, beat, contest, spit, posture, lacquer, quintet, quartet, sounding, harness, strap, neckstrap, lever, trigger, tenor, alto, soprano, baritone, cane, semitone, metronome, offbeat, bell, register, chord, interval, triad, minor, leadpipe, footjoint, cork, bpm, microphone, pad, gurgle, dynamics, eighth, sixteenth, minim, piece, stage, buzz,
-  fermata
+  fermata, pinky, sousa, song, swing, cent
 
-# Without a music word, one of these marks a question as being about something else.
+# One of these marks a question as being about something else. Beside a music word, it
+# raises the score that a topic needs.
 offTopicWords: >-
-  recipe, bake, pizza, pasta, cake, oven, kitchen, dishes, laundry, bedroom, carpet, toilet,
+  recipe, bake, pizza, pasta, cake, oven, kitchen, laundry, bedroom, carpet, toilet,
   bike, bicycle, tyre, engine, driving, laptop, wifi, iphone, printer, xbox, playstation,
   minecraft, fortnite, roblox, netflix, movie, tv, chess, present, gift, soccer, basketball, tennis, golf,
   marathon, gym, diet, calorie, math, maths, algebra, chemistry, physics, biology, history,
   geography, essay, poem, joke, translate, spanish, python, javascript, code, bitcoin, crypto,
   invest, tax, mortgage, salary, job, interview, boss, girlfriend, boyfriend, crush, president,
   election, capital, forecast, weather, horoscope, cat, hamster, puppy, garden, shoes,
-  hair, planet, dinosaur, news
+  hair, planet, dinosaur, news, bathroom, sneakers, shirt, faucet, toaster, fridge,
+  lawn, tent, truck, motorbike, mile, treadmill, yoga, skateboard, hockey, volleyball,
+  baseball, wrestling, poker, casino, pokemon, anime, snapchat, instagram, email, router,
+  spreadsheet, loan, bank, prom, tattoo, makeup, acne, science,
+  calculus, geometry, grammar, politics, religion, restaurant, slideshow, invent, inventor, born

@@ -797,3 +797,63 @@ entries:
     more: >-
       A subscription is managed or cancelled in your phone's store settings, and it runs to the end
       of the time you paid for.
+
+  - topic: choosing-instrument
+    answer: >-
+      Choose the one whose sound you love, because that is the one you will pick up. Try several at
+      a shop or a school taster day, check that you can hold each in comfort and reach everything,
+      and rent for the first few months.
+    why: >-
+      Every wind instrument is easy in some ways and hard in others, so wanting to play it matters
+      more than a quick start.
+    more: >-
+      Think about cost, carrying it and what your band needs. Changing later is common, and your
+      reading and breathing go with you.
+
+  - topic: music-career
+    answer: >-
+      Most working musicians mix performing, teaching and other work, and full-time playing jobs are
+      few. Take regular lessons, play in every group that you can, and ask a teacher who has heard
+      you for an honest view.
+    why: >-
+      I cannot judge that from scores. Colleges and employers listen for sound, reading and
+      musicianship, and they value people who turn up prepared.
+    more: >-
+      Look up the audition lists of a few colleges a year or two ahead, and try a summer course. You
+      can also play seriously for life while earning your living another way.
+
+  - topic: marking-parts
+    answer: >-
+      Keep a soft pencil on the stand, and mark breaths, missed accidentals and whatever the
+      conductor changes, straight away. For an awkward page turn, copy the next few bars onto the
+      foot of the page, or turn early in a rest.
+    why: >-
+      A mark saves you from remembering under pressure, and pencil can be rubbed out for the next
+      player.
+    more: >-
+      Mark only what you have missed, or the page gets too busy to read. Keep parts in concert order
+      in one folder. A tablet can enlarge small print, and a pedal can turn its pages.
+
+  - topic: accessories
+    answer: >-
+      You need little: a sturdy case, the cleaning kit for your instrument, a music stand, a pencil,
+      a tuner and a metronome. Keep spares of anything that wears out or runs out in the case.
+    why: >-
+      A stand at the right height protects your posture, and daily care prevents most repairs.
+      Gadgets do far less than lessons.
+    more: >-
+      An instrument stand keeps it off chairs, where most accidents happen. Ask your teacher before
+      you buy anything costly.
+
+  - topic: bad-habits
+    answer: >-
+      Change one thing at a time. Spend the first five minutes of each session doing it the new way
+      on very easy notes, with a mirror or a recording to check. Move on to real music only when
+      that feels ordinary.
+    why: >-
+      The old way returns whenever your attention is elsewhere, so the new one needs many slow,
+      correct repeats.
+    more: >-
+      Expect to sound worse for a few weeks, and avoid a big change just before a concert. Have a
+      teacher check that the new way is right.
+    exercise: longTone

@@ -19,7 +19,11 @@ questions:
   - [clarinet, "theres black spots on my reed is that ok", reed-care]
   - [clarinet, "the middle two pieces are so tight i can barely twist them together", assembly]
   - [clarinet, "my staccatos sound like thud thud thud", tonguing]
-  - [clarinet, "I played all through high school, then life happened. I'm 52 now and just dug it out of the attic. Where do I begin?", returning]
+  - [
+      clarinet,
+      "I played all through high school, then life happened. I'm 52 now and just dug it out of the attic. Where do I begin?",
+      returning,
+    ]
   - [clarinet, "chair test on friday and i really want first", auditions]
   - [clarinet, "my fingers get all tangled up in the sixteenth note runs", fast-passages]
   - [clarinet, "can you write my english essay", unknown]
@@ -27,10 +31,18 @@ questions:
   - [clarinet, "only got 10 min before the bus what do i do", plan]
   - [saxophone, "bottom notes honk like a goose or jump up the octave", low-notes]
   - [saxophone, "g# pad stays shut even when i press it", sticky-keys]
-  - [saxophone, "i got a solo in jazz band and theres just chord symbols, no idea what to play", improvising]
+  - [
+      saxophone,
+      "i got a solo in jazz band and theres just chord symbols, no idea what to play",
+      improvising,
+    ]
   - [saxophone, "how do u do that raspy growl thing", effects]
   - [saxophone, "when the director says concert Bb what note is that for me", transposition]
-  - [saxophone, "I live in a condo with thin walls and the people next door have complained", quiet-practice]
+  - [
+      saxophone,
+      "I live in a condo with thin walls and the people next door have complained",
+      quiet-practice,
+    ]
   - [saxophone, "who are some good sax players to look up on spotify", listening]
   - [saxophone, "i cant play soft, its either blasting or nothing", dynamics]
   - [saxophone, "knocked it off my chair and now a rod looks bent", repair]
@@ -49,15 +61,27 @@ questions:
   - [oboe, "how do i get more followers on tiktok", unknown]
   - [oboe, "is it bad to leave it in the car overnight in january", cold-weather]
   - [oboe, "have my scores gone up at all this month", progress]
-  - [bassoon, "what are the thumb keys i have to tap for A B and C at the top of the staff", flicking]
+  - [
+      bassoon,
+      "what are the thumb keys i have to tap for A B and C at the top of the staff",
+      flicking,
+    ]
   - [bassoon, "whats the difference between a 1 and a 2 bocal", crook]
-  - [bassoon, "my part suddenly switches to this weird K looking symbol and the notes are all different", clefs]
+  - [
+      bassoon,
+      "my part suddenly switches to this weird K looking symbol and the notes are all different",
+      clefs,
+    ]
   - [bassoon, "where does the seat strap go, it feels like its falling over", posture]
   - [bassoon, "theres a bubbly crackling noise after i play a while", water]
   - [bassoon, "what are some good solos for an 8th grader", repertoire]
   - [bassoon, "whats the fingering for Eb3", note-fingering]
   - [bassoon, "can i take it on a plane as a carry on", travel]
-  - [bassoon, "Is it worth paying for private instruction at my age or can I manage with videos?", teacher]
+  - [
+      bassoon,
+      "Is it worth paying for private instruction at my age or can I manage with videos?",
+      teacher,
+    ]
   - [bassoon, "whats the capital of australia", unknown]
   - [bassoon, "i dont get 6/8", time-signatures]
   - [bassoon, "i keep forgetting to practice and then its sunday and i did nothing", practice-habit]
@@ -65,8 +89,16 @@ questions:
   - [trumpet, "2nd valve comes back up really slow", valves]
   - [trumpet, "just got metal on my teeth from the orthodontist and i sound awful", braces]
   - [trumpet, "my chops are shot after like 20 mins", endurance]
-  - [trumpet, "i have a red ring on my lips after playing, am i pushing too hard", mouthpiece-pressure]
-  - [trumpet, "my little brother smacked the mouthpiece in and now it wont come out", stuck-mouthpiece]
+  - [
+      trumpet,
+      "i have a red ring on my lips after playing, am i pushing too hard",
+      mouthpiece-pressure,
+    ]
+  - [
+      trumpet,
+      "my little brother smacked the mouthpiece in and now it wont come out",
+      stuck-mouthpiece,
+    ]
   - [trumpet, "music says harmon, what is that", mutes]
   - [trumpet, "how do i do the ta ka ta ka thing", double-tonguing]
   - [trumpet, "my sound bounces with every step on the field", marching]
@@ -91,16 +123,28 @@ questions:
   - [trombone, "director keeps yelling that im ahead of the beat", rushing]
   - [trombone, "my face blows up like a balloon when i play", puffed-cheeks]
   - [trombone, "can i put it in the bathtub, it smells gross", cleaning]
-  - [trombone, "i freeze when they hand out music ive never seen and we have to play it right away", sight-reading]
+  - [
+      trombone,
+      "i freeze when they hand out music ive never seen and we have to play it right away",
+      sight-reading,
+    ]
   - [trombone, "tuning slide wont budge at all", stuck-slide]
-  - [trombone, "I'm retired and would love to find a group of other amateurs to play with locally", joining-band]
+  - [
+      trombone,
+      "I'm retired and would love to find a group of other amateurs to play with locally",
+      joining-band,
+    ]
   - [trombone, "is it gonna rain tomorrow", unknown]
   - [trombone, "yesterday i sounded great and today nothing works wtf", bad-day]
   - [trombone, "what should i work on today", what-to-practise]
   - [euphonium, "what does it mean to use more air support", breathing]
   - [euphonium, "how do i count dotted quarter eighth", rhythm]
   - [euphonium, "i keep missing the flats at the beginning of the line", key-signatures]
-  - [euphonium, "we have to have the whole halftime show learned without music by monday", memorising]
+  - [
+      euphonium,
+      "we have to have the whole halftime show learned without music by monday",
+      memorising,
+    ]
   - [euphonium, "been at the same level for a year no matter what i do", plateau]
   - [euphonium, "my throat closes up and my shoulders go up to my ears", tension]
   - [euphonium, "teacher says i play like a robot, no feeling", phrasing]

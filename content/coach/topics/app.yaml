@@ -23,6 +23,19 @@ topics:
       - Does vibrato lower my score?
       - Why does pitch count the most?
       - How accurate is the scoring?
+      - How is my score calculated?
+      - What does the tone number mean?
+      - What counts as a good score?
+      - How does it grade me?
+      - What's the overall score made of?
+      - Is the scoring accurate?
+      - What is the sustain score?
+      - How does the app know if my tone is good?
+      - What do I need to do for a perfect score?
+      - What are the scores based on?
+      - How are points worked out?
+      - How does the scoring work in this app?
+      - What's a good overall score?
 
   - id: cents
     title: cents
@@ -38,10 +51,20 @@ topics:
       - Is ten cents a lot?
       - What does minus 20 mean?
       - What does it mean to be sharp or flat?
+      - What are cents?
+      - What does -15 mean on the tuner?
+      - How many cents is in tune?
+      - What do sharp and flat mean?
+      - Is 5 cents off bad?
+      - How do I read the pitch graph?
+      - What do the plus and minus numbers mean?
+      - Does flat mean too low?
+      - How close is close enough on a tuner?
+      - What does it mean when I'm 10 cents sharp?
+      - What is a cent?
 
   - id: reference-pitch
     title: the reference pitch
-    isDominant: true
     keywords: >-
       440, 442, hz, hertz, reference pitch, a440, a442, calibrate, tuner app disagree, tuner say app
       say, 441, 443, frequency, app tuner agree, app say flat tuner, app say sharp tuner, tuner fine
@@ -53,6 +76,13 @@ topics:
       - Why is the app set to 442?
       - The app and my tuner don't agree
       - What frequency should A be?
+      - What is A440?
+      - Should my tuner be on 440?
+      - My band tunes to 442
+      - What does Hz mean on the tuner?
+      - My tuner and this app give different readings
+      - How do I calibrate the tuner?
+      - Why do orchestras tune higher than 440?
 
   - id: recording
     title: recording for a score
@@ -76,6 +106,19 @@ topics:
       - How near should the phone be?
       - The app thinks I played the wrong notes
       - Is my audio uploaded?
+      - The app isn't picking up my sound
+      - It says it couldn't hear me
+      - How far should I be from the mic?
+      - It keeps missing my notes
+      - Why won't it record?
+      - Where do I set my phone when recording?
+      - It says too loud or too noisy
+      - Can I use AirPods when recording?
+      - The app marks notes wrong that I played right
+      - Does room noise mess up the recording?
+      - It doesn't register my low notes
+      - The app can't hear my notes
+      - My recording keeps failing
 
   - id: app-help
     title: using Windway
@@ -99,3 +142,19 @@ topics:
       - How do I switch to treble clef in the app?
       - How do I remove my data?
       - How many questions can I ask a day?
+      - How do I cancel?
+      - How do I change my goal?
+      - How do I switch my instrument in here?
+      - How do I add practice I did at school?
+      - Can I delete a recording?
+      - How much does premium cost?
+      - How do I get my data on a new phone?
+      - Does this work offline?
+      - How do I change my level?
+      - Where are the settings?
+      - I want a refund
+      - How do I sign in?
+      - How do I restore my purchase?
+      - I logged the wrong minutes
+      - How do I cancel premium?
+      - How do I change my practice goal?

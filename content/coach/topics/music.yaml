@@ -13,7 +13,7 @@ topics:
       something new play, piece try, something fun play, sheet music find, duet recommend, pop song,
       music to play, showpiece, melody learn, jazz standard, melody nice
     hints: >-
-      piece, song, solo, book
+      piece, song, solo, book, suggest, recommend, tune, rep, literature, study
     asks:
       - What pieces should I learn?
       - Can you recommend a solo?
@@ -38,6 +38,35 @@ topics:
       - Which concerto should I learn first?
       - What exercise books do you recommend?
       - Any jazz standards that are easy?
+      - What songs should I learn?
+      - What's a good solo for my level?
+      - Any fun pieces to play?
+      - What should I play for solo and ensemble?
+      - What book comes after Essential Elements?
+      - Where can I find sheet music?
+      - Easy songs that sound impressive
+      - What etudes should I be doing?
+      - Recommend something for a high school junior
+      - What's a good piece for church?
+      - I want to play movie and video game music
+      - Good method book for an adult
+      - What are the standard pieces everyone learns?
+      - I need a duet to play with my friend
+      - Give me a song to learn
+      - Is Rubank or Arban good for me?
+      - What are some good pieces for college auditions?
+      - What are some good songs for me to play?
+      - Can you suggest a solo piece?
+      - What method book should I get?
+      - I'm bored of my book, what music should I try next
+      - What's a good piece for an intermediate player?
+      - I want to play a song from a film, where do I get the music
+      - Where do I get the notes for my favourite song?
+      - I want to play Star Wars
+      - Can I learn pop songs?
+      - I want to play Take Five or Pink Panther
+      - Where can I download free music to play?
+      - Is there a book of theme tunes?
 
   - id: listening
     title: players to listen to
@@ -45,6 +74,8 @@ topics:
       who listen, famous player, best player, great player, listen recommend, player listen, album,
       greatest, recording listen, famous, inspiration, artist, legend, who best, record hear, listen
       to who, musician listen, youtube watch player, check out player, role model
+    hints: >-
+      spotify, playlist, youtube, soloist, idol, virtuoso, pros
     asks:
       - Who should I listen to?
       - Who are the best players?
@@ -54,6 +85,20 @@ topics:
       - Who has the best sound?
       - Any good records to hear?
       - Who are the legends of my instrument?
+      - Who should I be listening to?
+      - Who's the GOAT on my instrument?
+      - Name some famous players
+      - Any albums you recommend?
+      - Who has a great sound I can copy?
+      - Good players to watch on YouTube
+      - Who are the top pros today?
+      - What recordings should I study?
+      - Give me some artists for my playlist
+      - Who are the jazz greats on my instrument?
+      - Any famous women players?
+      - Who are some famous players I should listen to?
+      - Who's the best in the world on my instrument?
+      - What should I listen to for a good sound?
 
   - id: transposition
     title: transposition and concert pitch
@@ -66,7 +111,7 @@ topics:
       part, piano along, with piano, piano notename, what key is instrument, what key is my
       instrument
     hints: >-
-      piano
+      piano, concert, transposed, letter
     asks:
       - What is concert pitch?
       - How do I transpose?
@@ -81,6 +126,28 @@ topics:
       - The part is for an instrument in another key
       - When the band tunes to B flat, what do I play?
       - The tuner says B flat when I play C
+      - What does concert pitch mean?
+      - Why is my note different from the concert note?
+      - What's concert F on my instrument?
+      - Why do the flutes play a different letter than me?
+      - The tuner shows the wrong letter
+      - How do I play along with a piano or guitar?
+      - Can I read music written for another instrument?
+      - What does it mean that my instrument is in E flat?
+      - How do I transpose a song?
+      - I play the same written notes as my friend and it sounds wrong
+      - My part says horn in D
+      - How do I convert concert key to my key?
+      - Why do we have different key signatures than the rest of the band?
+      - How many steps up do I go from piano music?
+      - I want to play from the hymnal at church
+      - Why is concert B flat a C for me?
+      - I don't understand concert pitch
+      - How do I transpose piano music for my instrument?
+      - Why does the tuner say a different note than I'm playing?
+      - What key is my instrument pitched in?
+      - Is my instrument in C or B flat?
+      - What does it mean for a tuba to be in E flat or F?
 
   - id: clefs
     title: clefs
@@ -95,14 +162,27 @@ topics:
       - The brass band gave me treble parts
       - My music changes clef halfway
       - I only read bass clef
+      - How do I read tenor clef?
+      - Should I learn treble or bass clef?
+      - I switched from trumpet and can't read bass clef
+      - What is this clef that looks like a B?
+      - What's the difference between TC and BC parts?
+      - The clef changes in the middle of the piece
+      - Tricks for reading a new clef
+      - What is the C clef?
+      - Why is my music in bass clef?
+      - The sign at the front of the staff changed
+      - I need to learn tenor clef for orchestra
+      - How do I go from treble clef to bass clef?
+      - There's a clef I've never seen in my part
 
   - id: sight-reading
     title: sight-reading
-    isDominant: true
     keywords: >-
       sightread, read new music, first sight, never seen music, read faster, read ahead, unseen,
       read spot, never seen piece, hand out new, hear before play, eye keep up, pick up part, play
-      first time music, reading bad, read slow, reading improve
+      first time music, reading bad, read slow, reading improve, sightread lost, sightread mistake,
+      read new
     asks:
       - How do I get better at sight-reading?
       - I freeze when I get new music
@@ -116,6 +196,24 @@ topics:
       - I am slow at reading
       - I panic when given unseen music
       - What should I look at before sight-reading?
+      - I'm terrible at sight reading
+      - How do I get better at playing music I haven't seen?
+      - Tips for the sight reading room
+      - I can only play a song after I've heard it
+      - What do I look at in the thirty seconds before I play?
+      - I fall apart the first time through new music
+      - How do I read ahead?
+      - How do I play it right on the first try?
+      - Reading music cold is so hard
+      - I stop at every mistake when reading something new
+      - My community band reads new charts every week and I can't keep up
+      - How do I get good at sight reading?
+      - I bomb the sight reading part every time
+      - I can't play new music without hearing it first
+      - Any tricks for reading a piece for the first time?
+      - Reading new things in rehearsal goes terribly
+      - I get lost when sight reading
+      - I can't read stuff on the spot in orchestra
 
   - id: reading-notes
     title: reading music
@@ -136,6 +234,22 @@ topics:
       - It takes me ages to work out each note
       - Is there a rhyme for the lines?
       - I can't name the notes above the stave
+      - I can't read music
+      - How do I learn the notes on the staff?
+      - I have to count up the lines to find the note
+      - How do I stop writing in note names?
+      - I forgot how to read sheet music
+      - What are the lines and spaces called?
+      - Ledger lines confuse me
+      - How do I recognize notes faster?
+      - I just copy the fingers of the kid next to me because I can't read
+      - Is it bad to label every note?
+      - What's that saying, every good boy?
+      - How do I know what note it is on the page?
+      - I'm really slow at reading notes
+      - How do I learn to read sheet music?
+      - I can't tell which note is which on the staff
+      - I need the letters written in or I can't play
 
   - id: key-signatures
     title: key signatures
@@ -145,6 +259,8 @@ topics:
       many flat, sharp and flat, miss sharp, miss flat, sharp start line, flat start line, lots
       flat, lots sharp, sharp carry, forget notename, key change, what key in, tell key, natural
       mean, double sharp, double flat, sharps and flats
+    hints: >-
+      flats, sharps, natural, key
     asks:
       - How do key signatures work?
       - I keep forgetting the sharps and flats
@@ -156,6 +272,22 @@ topics:
       - What does the little b in front of a note mean?
       - Pieces with lots of flats confuse me
       - Does a sharp carry through the bar?
+      - I always forget the key signature
+      - What do the sharps next to the clef mean?
+      - How do I know what key I'm in?
+      - What's the order of sharps and flats?
+      - Does an accidental last the whole measure?
+      - What does a natural sign do?
+      - I keep playing B natural when it should be flat
+      - Keys with five flats scare me
+      - What's the hashtag symbol by the note?
+      - What's the x in front of a note?
+      - I miss the key change every time
+      - How do I remember which notes are sharp in a song?
+      - How do I read a key signature?
+      - I keep forgetting which notes are flat
+      - What are accidentals?
+      - How do I figure out the key of a song?
 
   - id: rhythm
     title: counting rhythms
@@ -165,7 +297,8 @@ topics:
       note tail, tie count, three against two, counting, how count, polyrhythm, offbeat march, beat
       long note, rest long beat, swing count
     hints: >-
-      count, beat, eighth, sixteenth, quarter, minim, semibreve
+      count, beat, eighth, sixteenth, quarter, minim, semibreve, clap, rhythmic, duration value,
+      dotted, tie
     asks:
       - How do I count this rhythm?
       - My rhythm is bad
@@ -188,6 +321,28 @@ topics:
       - How long is a crotchet?
       - I can't get syncopated bars right
       - How do I improve my counting?
+      - I can't count rhythms
+      - How do I count one e and a?
+      - How many beats does a half note get?
+      - How can I improve my rhythm?
+      - Dotted eighth sixteenth confuses me
+      - How do I play triplets evenly?
+      - Syncopated parts throw me off
+      - I can't play on the and of the beat
+      - I only get a rhythm after someone plays it for me
+      - How do I figure out a hard rhythm?
+      - What's the difference between eighth and sixteenth notes?
+      - How do I count tied notes?
+      - Should I clap it first?
+      - How long do I hold a whole note?
+      - Quarter note triplets make no sense
+      - How do I write in the counts?
+      - I'm bad at rhythms
+      - How do I count eighth notes and rests?
+      - Dotted rhythms mess me up
+      - How do you count triplets?
+      - I can't figure out how the rhythm goes by looking at it
+      - How do I play off beats?
 
   - id: time-signatures
     title: time signatures
@@ -203,6 +358,19 @@ topics:
       - What is the C with a line through it?
       - The piece keeps changing metre
       - How many beats are in a bar?
+      - How do you count 6/8?
+      - What's cut time?
+      - What do the top and bottom numbers mean?
+      - The meter keeps changing
+      - How do I count 5/4?
+      - What does the big C at the start mean?
+      - Why is it in two and not four?
+      - How do I feel 12/8?
+      - What's the fraction at the beginning of the music?
+      - How do I handle mixed meter?
+      - I don't understand time signatures
+      - How is 6/8 different from 3/4?
+      - How do I count in cut time?
 
   - id: rushing
     title: keeping time
@@ -214,7 +382,7 @@ topics:
       late, am early, lag, speed up, speeding up, slowing down, sense time, going too fast, play too
       fast, behind band, tempo steady, tempo consistent, behind conductor, fast and fast, lose beat
     hints: >-
-      tempo, beat, late, early
+      tempo, beat, late, early, ahead, behind, hurry, groove, click, pulse
     asks:
       - I keep speeding up
       - How do I stop rushing?
@@ -239,6 +407,27 @@ topics:
       - How do I improve my sense of pulse?
       - I lose the beat
       - I keep getting ahead of everyone
+      - I always rush
+      - I can't play with a metronome
+      - I drag behind the band
+      - I speed up without noticing
+      - How do I keep a steady beat?
+      - My tempo is all over the place
+      - I'm always a little late
+      - I can't tap my foot and play at the same time
+      - How do I get better internal time?
+      - I get off from the click
+      - I end up finishing before everybody
+      - Director says I'm pushing the tempo
+      - I slow down whenever it gets hard
+      - How do I stay on beat?
+      - I'm not lining up with the drums
+      - My sense of time is bad
+      - I always speed up when I play
+      - My director says I'm dragging
+      - How do I stay with the beat?
+      - I can't keep time without a metronome
+      - I'm always ahead of everyone else
 
   - id: counting-rests
     title: counting rests
@@ -248,7 +437,7 @@ topics:
       where we are, lost band, lost music, lost rehearsal, entrance, multi rest, count bar, lost
       orchestra, come in right, counting rest
     hints: >-
-      rest, entry
+      rest, entry, cue, tacet, entrance, lost, wait
     asks:
       - How do I count long rests?
       - I lose my place in band
@@ -259,6 +448,20 @@ topics:
       - I zone out in rests
       - How do I find my place again?
       - I can't follow where we are in the music
+      - I lose count during long rests
+      - I keep missing my entrance
+      - How do I count multi measure rests?
+      - I get lost in the music and can't find where we are
+      - I space out and forget to come in
+      - I came in early during a rest
+      - What do I do when I get lost in rehearsal?
+      - How do I keep track of the measures when I'm not playing?
+      - What's the thick bar with a number over it?
+      - How do I use cues to come in?
+      - I never know what measure we're on
+      - I always lose my place when I have a lot of rests
+      - How do I know when to come back in?
+      - I get lost in the middle of the song
 
   - id: music-terms
     title: musical terms
@@ -275,6 +478,8 @@ topics:
       scherzando, agitato, animato, tranquillo, con brio, con fuoco, morendo, ottava, ad lib,
       attacca, what cadenza, anacrusis, accel, ritard, what is staccato, what is legato, staccato
       legato difference
+    hints: >-
+      mean, symbol, sign, marking, abbreviation, word, definition
     asks:
       - What does allegro mean?
       - What is a fermata?
@@ -290,6 +495,26 @@ topics:
       - What does tacet mean?
       - What does vivace mean?
       - What is the little arrow over a note?
+      - What does andante mean?
+      - What's a coda?
+      - What does the bird's eye mean?
+      - What is D.C. al fine?
+      - What are the two dots by the double bar?
+      - How do first and second endings work?
+      - What does accel mean?
+      - What's the line above the note?
+      - What's the percent looking sign in the measure?
+      - What are the railroad tracks in my music?
+      - What does div mean?
+      - What is the meaning of cantabile?
+      - Define tenuto
+      - What's this symbol in my music?
+      - What are all these foreign words on the page?
+      - What's the sideways v over a note?
+      - What does legato mean?
+      - What is a fermata for?
+      - What does the dot over a note mean?
+      - What does sfz stand for?
 
   - id: theory
     title: music theory
@@ -310,6 +535,22 @@ topics:
       - What is the difference between a tone and a semitone?
       - What is an octave?
       - How does harmony work?
+      - What's a half step?
+      - How do chords work?
+      - Is music theory important?
+      - What's a major third?
+      - Why is C sharp the same as D flat?
+      - What is a triad?
+      - What's the difference between major and minor chords?
+      - Where do I start with theory?
+      - What is mixolydian?
+      - What are scale degrees?
+      - What's a tonic and a dominant?
+      - What is the harmonic series?
+      - What's a chord progression?
+      - Can you explain intervals?
+      - What makes a chord major or minor?
+      - How much theory do I need?
 
   - id: scales
     title: scales
@@ -333,6 +574,23 @@ topics:
       - What is the best way to practise scales?
       - I keep making mistakes in scales
       - How many scales should I know?
+      - How do I memorize my scales?
+      - Scale test next week and I don't know them
+      - Why do we even need scales?
+      - What's the best way to learn major scales?
+      - I mess up on the way down the scale
+      - How do I get my scales faster?
+      - Which scales should I know first?
+      - The scales with lots of sharps are hard
+      - How do I practice scales without getting bored?
+      - How do I do scales in thirds?
+      - Is there a pattern for major scales?
+      - How many scales a day?
+      - I need all my scales two octaves
+      - How do I learn all my major scales?
+      - I hate scales, do I have to do them
+      - I keep messing up my scales
+      - What's a good way to practice scales?
 
   - id: minor-scales
     title: minor scales
@@ -345,6 +603,15 @@ topics:
       - Why are there three kinds of minor?
       - Which note do I raise in harmonic minor?
       - What makes a scale sound sad?
+      - What's the difference between natural, harmonic and melodic?
+      - How do I find the relative minor?
+      - How do I learn minor scales?
+      - Why is melodic minor different going down?
+      - How do I turn a major scale into minor?
+      - Do I need to know minors?
+      - What makes a scale minor?
+      - Can you explain the three minor scales?
+      - What is harmonic minor?
 
   - id: chromatic
     title: the chromatic scale
@@ -355,6 +622,15 @@ topics:
       - How do I get my chromatic scale faster?
       - How do I play every note in order by half steps?
       - My chromatic is bumpy
+      - How do I learn the chromatic scale?
+      - I need a full range chromatic for tryouts
+      - I skip notes in my chromatic
+      - Tips for a smooth chromatic
+      - What's the scale with every single note?
+      - Why does it use sharps going up and flats going down?
+      - Which fingerings for the chromatic scale?
+      - How do I play the chromatic scale faster?
+      - What is chromatic?
 
   - id: arpeggios
     title: arpeggios and leaps
@@ -368,6 +644,17 @@ topics:
       - I miss when the music skips a long way
       - How do I land a jump of a tenth?
       - What are arpeggios for?
+      - What's an arpeggio?
+      - How do I get better at big leaps?
+      - I miss when jumping from low to high
+      - Octave jumps are hard
+      - How do I practice intervals?
+      - Wide skips don't come out clean
+      - How do I memorize arpeggios?
+      - The music jumps all over the place and I can't land the notes
+      - How do I play broken chords smoothly?
+      - How should I practice arpeggios?
+      - I can't do big jumps between notes
 
   - id: memorising
     title: playing from memory
@@ -383,6 +670,19 @@ topics:
       - How do I get it into my head?
       - I have memory slips
       - We have to know the show by Monday with no music
+      - How do I memorize music fast?
+      - I have to have my solo memorized
+      - I blank without the sheet music in front of me
+      - Tips for memorizing stand tunes
+      - How do I get off book?
+      - I can't remember the song without looking
+      - How do people play with no music?
+      - I keep forgetting the middle section from memory
+      - Best way to memorize marching music
+      - How do I learn it by heart?
+      - How do I memorize my music?
+      - I need to play this from memory next week
+      - I forget everything once the music is taken away
 
   - id: ear-training
     title: training your ear
@@ -406,6 +706,25 @@ topics:
       - How do I pitch a note in my head?
       - I can't sing back a melody
       - How do I hear the difference between intervals?
+      - How do I get a better ear?
+      - I can't hear if I'm in tune or not
+      - How do I figure out songs without sheet music?
+      - I think I'm tone deaf
+      - Can you learn perfect pitch?
+      - How do I know what a note should sound like?
+      - I can't tell if I'm high or low
+      - How do I learn to hear intervals?
+      - Does singing my part help?
+      - I can't match pitch
+      - How do I learn to play what I hear?
+      - What is solfege for?
+      - Everyone hears that it's off except me
+      - How can I learn to play by ear?
+      - I can't tell when I'm out of tune
+      - How do I train my ears?
+      - How do I play along with songs on the radio by ear?
+      - I want to pick out tunes with no music
+      - I don't know if the note I'm playing is the right one
 
   - id: improvising
     title: improvising
@@ -413,7 +732,9 @@ topics:
       improvise, improv, jazz, blues, swing, pentatonic, chord change, make up solo, blues scale,
       jam session, lick, jazz solo, backing track, own solo, bebop, ii v, slashes, chord symbol,
       cm7, jam with, jazzy, transcribe, solo over, over chord, over change, funk, make stuff up,
-      make up melody, solo jazz band
+      make up melody, solo jazz band, swing eighth
+    hints: >-
+      solo, changes, riff, combo, big band, ad lib, noodle
     asks:
       - How do I start improvising?
       - What is the blues scale?
@@ -427,6 +748,26 @@ topics:
       - How do I jam with friends?
       - How do I sound jazzy?
       - Should I transcribe solos?
+      - How do I improvise?
+      - What notes do I use for a solo over blues?
+      - I want to learn jazz
+      - How do I read chord changes?
+      - How do I swing eighth notes?
+      - What scales should I use to solo?
+      - My improv sounds like scales
+      - Director pointed at me to take a solo and I had nothing
+      - How do I make stuff up on the spot?
+      - How do I learn licks?
+      - What does G7 mean above the slashes?
+      - Classical player wanting to try jazz, where do I start
+      - How do I get a jazz style?
+      - How do I solo over a backing track?
+      - I have to improvise in jazz band and I'm clueless
+      - How do I start soloing?
+      - What's a blues scale and how do I use it?
+      - Which scale fits a dominant seventh chord?
+      - What do I play over a Dm7 chord?
+      - How do I make it swing?
 
   - id: ensemble
     title: playing with others
@@ -459,3 +800,53 @@ topics:
       - How do I listen across the band?
       - How do I balance with the others?
       - How do I match the person next to me?
+      - How do I blend better?
+      - Director says I'm sticking out
+      - How do I match the people around me?
+      - I play fine alone but get thrown off in the group
+      - How do I watch the conductor and read at the same time?
+      - Our section sounds messy together
+      - What does listen down mean?
+      - How do I tune chords with others?
+      - I hear waves when I play with my stand partner
+      - Tips for playing in a quartet
+      - How do I play with an accompanist?
+      - I get pulled onto the melody when I have the harmony
+      - I don't understand the conductor's hand movements
+      - How do I balance with the band?
+      - How do I be a good section leader?
+      - How do I run a sectional?
+      - How do I blend in with my section?
+      - I can't hear my own part when everyone is playing
+      - How do I follow the conductor better?
+
+  - id: choosing-instrument
+    title: choosing an instrument
+    keywords: >-
+      easiest instrument, hardest instrument, choose instrument, pick instrument, brass woodwind,
+      which instrument suit, which instrument easy, decide instrument
+    asks:
+      - Which instrument should I choose?
+      - What is the easiest wind instrument?
+      - Which instrument is right for my child?
+      - I can't decide what to play in beginner band
+      - Should I pick a brass or a woodwind?
+      - What is the hardest instrument in band?
+      - Which instrument suits a small kid?
+      - How do I know if I picked the right instrument?
+
+  - id: marking-parts
+    title: marking your music and turning pages
+    keywords: >-
+      pencil part, pencil music, page turn, mark music, mark part, write on part, highlighter,
+      tablet music, ipad music, print small, music folder, annotate
+    asks:
+      - How should I mark my music?
+      - Is it OK to write on my part?
+      - How do I manage page turns?
+      - What should I pencil in during rehearsal?
+      - I can't turn the page in time
+      - Should I read from a tablet or paper?
+      - The print is too small to see on the stand
+      - I forget what the director told us to change
+      - How do I keep my sheet music organised?

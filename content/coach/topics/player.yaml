@@ -45,6 +45,25 @@ topics:
       - Tell me what to play
       - What should I concentrate on?
       - Set me a challenge
+      - Idk what to work on
+      - What do I need to work on most?
+      - Give me an exercise
+      - What's my weak spot?
+      - How do I get better?
+      - Tell me what to do next
+      - I have my horn out, now what
+      - How do I become a better player?
+      - Any recommendations for me?
+      - What would you have me do?
+      - Which skill is lagging?
+      - I want to improve but don't know where to begin
+      - Got any drills for me
+      - How do I get good fast?
+      - What should I be practicing?
+      - Not sure what to do today
+      - What's the main thing I need to fix?
+      - What should I spend my practice time on?
+      - What deserves my attention right now?
 
   - id: plan
     title: a practice plan
@@ -76,6 +95,23 @@ topics:
       - I need a schedule for my practice
       - What about 30 minutes?
       - What order should I practise things in?
+      - I have 15 minutes
+      - Plan 20 minutes for me
+      - Got half an hour what should I do
+      - Make me a routine
+      - I only have five minutes today
+      - Give me a 45 minute practice session
+      - How should I divide an hour of practice?
+      - Can you make a practice schedule?
+      - Quick practice before school
+      - What's a good daily routine?
+      - I've got 25 mins to kill
+      - Lay out a session for tonight
+      - What should a practice session look like?
+      - Short on time today, what's most important
+      - I've only got 20 minutes tonight
+      - Can you give me a plan for 30 min?
+      - Help me set up a practice routine
 
   - id: progress
     title: your progress
@@ -115,6 +151,21 @@ topics:
       - Are my results trending up?
       - What does my data say?
       - Do I sound better than last week?
+      - Am I getting better?
+      - Have I gotten any better since last week?
+      - Are my scores improving?
+      - How have I been doing?
+      - Is my tone getting better?
+      - Am I improving at all?
+      - How do I compare to when I started?
+      - Give me a progress report
+      - Are my numbers going up or down?
+      - Do you think I'm doing well?
+      - Has my rhythm gotten better?
+      - Is the practice working?
+      - Have I improved at all?
+      - Am I making any progress?
+      - How am I doing so far?
 
   - id: practice-time
     title: your practice time
@@ -147,6 +198,20 @@ topics:
       - Have I been slacking?
       - How many minutes are left today?
       - What have I been spending my time on?
+      - How much have I practiced this week?
+      - How many minutes did I log?
+      - What's my streak at?
+      - Did I hit my goal?
+      - When was the last time I practiced?
+      - How many days did I miss?
+      - How long did I practice today?
+      - Have I been practicing enough lately?
+      - Total time for the past two weeks
+      - How many more minutes do I need today?
+      - What's my average per day?
+      - I need my minutes for my practice record
+      - How much did I practice last week?
+      - How many days in a row am I on?
 
   - id: last-score
     title: your latest score
@@ -189,11 +254,25 @@ topics:
       - What let me down in that recording?
       - What was my tone score?
       - Was my last scale in tune?
+      - What did I get on my last one?
+      - Why was my score so bad?
+      - How did I do on that scale?
+      - Why did I get a 58?
+      - What went wrong on that attempt?
+      - Explain my last result
+      - How do I bring my pitch score up?
+      - Why is my rhythm score low?
+      - Was that recording any good?
+      - I thought I played well but the score was low
+      - What cost me points?
+      - How was that last take?
+      - Which part of my score was the worst?
+      - Why did I score so low?
+      - How was my last recording?
 
   - id: note-tuning
     title: the tuning of a note
     isComputed: true
-    isDominant: true
     keywords: >-
       notename sharp, notename flat, notename outoftune, notename intune, notename intonation,
       notename tuning, notename cent, which note sharp, which note flat, which note outoftune, worst
@@ -214,6 +293,24 @@ topics:
       - What can I do about my flat F?
       - Which note is furthest off?
       - My top A is under the pitch
+      - Why is my F4 flat?
+      - Why is my C#5 sharp?
+      - My low C is really sharp
+      - How do I fix my flat high B?
+      - My G is always out of tune
+      - Which of my notes are out of tune?
+      - What notes are naturally sharp or flat on my instrument?
+      - Open C sharp is way off on the tuner
+      - My A reads 20 cents high
+      - Only my E is flat and the rest are fine
+      - How do I bring down my D?
+      - What are the bad notes for tuning on this instrument?
+      - Why is my Bb3 sharp?
+      - Why is my high A so sharp?
+      - My low E is always flat
+      - Which notes do I play most out of tune?
+      - My D is stuffy and sharp
+      - Middle C sharp is flat compared to D
 
   - id: note-fingering
     title: the fingering of a note
@@ -237,6 +334,20 @@ topics:
       - What do I hold down for low B?
       - I forgot how to finger E flat
       - Show me B natural
+      - How do you play high C?
+      - What's the fingering for G sharp?
+      - What position is B natural?
+      - Which valves for A flat?
+      - How do I finger low E?
+      - Fingering for Db5
+      - What keys do I press for F?
+      - What's the slide position for Eb?
+      - How to play C#?
+      - What fingers go down for B flat?
+      - Is F sharp second valve?
+      - Remind me how to play middle D
+      - How do I play a B flat?
+      - What position is F sharp?
 
   - id: scale-notes
     title: the notes of a scale
@@ -255,10 +366,23 @@ topics:
       - Which flats are in E flat major?
       - Teach me the F scale
       - What is in B harmonic minor?
+      - What are the notes in the G major scale?
+      - How do I play the concert Eb scale?
+      - How many flats in Db major?
+      - What's in the F sharp minor scale?
+      - Write out the B major scale
+      - Give me the notes for concert F scale
+      - What's the key signature for E major?
+      - D harmonic minor notes
+      - How does the C scale go?
+      - List the Bb scale
+      - What notes are in the F major scale?
+      - What's the concert Ab scale for me?
 
   - id: greeting
     title: saying hello
     isComputed: true
+    isSmallTalk: true
     keywords: >-
       who you, what can you, are you robot, are you real, are you human, are you ai, your name,
       chatgpt, you help with, help me please
@@ -277,14 +401,31 @@ topics:
       - How does this chat work?
       - What do you know about?
       - How are you?
+      - Hey
+      - Hi there
+      - Yo what's up
+      - Hello coach
+      - Are you an AI?
+      - What do you do?
+      - What kind of stuff can you help with?
+      - Am I talking to a human?
+      - Good morning
+      - What's your name?
+      - Sup
+      - Can you help me?
+      - I have a question
+      - Howdy
+      - Hi, how's it going
+      - Hey coach, are you there
 
   - id: thanks
     title: saying thanks
     isComputed: true
+    isSmallTalk: true
     hints: >-
       thank, thx, ty, cheers, ok, okay, cool, great, bye, goodbye, awesome, got it, will do, nice,
       perfect, sounds good, brilliant, appreciate, makes sense, lovely, sweet, alright, wow, no,
-      nope, nah, good night, see you
+      nope, nah, good night, see you, thanks, helpful, helped
     asks:
       - Thanks
       - Thank you, that helped
@@ -297,3 +438,30 @@ topics:
       - That makes sense
       - Sounds good
       - Appreciate it
+      - Thank you so much
+      - Thx
+      - Ok got it
+      - Cool thanks
+      - That makes sense thanks
+      - Awesome I'll try it
+      - Bye for now
+      - That was helpful
+      - Perfect
+      - See ya
+      - It worked thank you
+      - You're the best
+      - Ok will do
+      - Gotcha
+      - Much appreciated
+      - Thanks, that's really useful
+      - Thanks dude
+      - Thank you for the help
+      - Great advice thank you
+      - Nice one
+      - Thanks for the tips
+      - Cool that helps a lot
+      - OK
+      - "No"
+      - No thanks
+      - Haha
+      - Yep

@@ -19,6 +19,22 @@ topics:
       - Would tenor be easier than alto?
       - The band needs someone on a different instrument
       - Which instrument should I add?
+      - Should I switch instruments?
+      - How hard is it to go from clarinet to sax?
+      - I want to learn piccolo too
+      - Director asked me to move to bass clarinet
+      - Will playing two instruments mess me up?
+      - Switching from alto to bari
+      - I have to play mellophone for marching season
+      - What's a good second instrument?
+      - Can I play a brass and a woodwind?
+      - I need to double for the pit orchestra
+      - Thinking about changing to a different instrument
+      - Is English horn much different?
+      - I'm being moved to another instrument next year
+      - I want to try another instrument as well
+      - Is it hard to switch from trumpet to French horn?
+      - Should I learn tenor too?
 
   - id: practice-amount
     title: how much to practise
@@ -49,6 +65,23 @@ topics:
       - What is the right amount of practice?
       - How long should each session be?
       - Is it bad to play every single day?
+      - How many days a week should I practice?
+      - Is 15 minutes a day enough?
+      - Is it bad to skip a day?
+      - How many hours do I need to get really good?
+      - Can I over practice?
+      - How much should a beginner practice?
+      - Is it better to do a little every day or a lot on weekends?
+      - Do I need rest days?
+      - How much daily practice does an adult need?
+      - Is two hours a day too much?
+      - How often do I need to play to improve?
+      - How much should a sixth grader be playing at home?
+      - How much should I practice a day?
+      - Is 30 minutes enough?
+      - Do I have to practice every single day?
+      - What's a sensible amount of practice per day at my level?
+      - How long each day should a grade 3 player do?
 
   - id: practice-habit
     title: making practice a habit
@@ -80,6 +113,23 @@ topics:
       - I have so little time with school and sport
       - I keep putting it off
       - How do I get my daughter to practise without a fight?
+      - I never practice at home
+      - How do I make myself practice?
+      - I can't find time with sports and homework
+      - I keep procrastinating
+      - How do I stay consistent?
+      - I practice for a few days then stop
+      - My kid won't practice unless I nag
+      - Between work and family I can't fit it in
+      - How do I remember to practice?
+      - I always end up on my phone instead
+      - How do I get into a routine and stick to it?
+      - I only pick it up the night before my lesson
+      - I'm too lazy to get it out of the case
+      - My schedule is packed
+      - I can never get myself to practice
+      - How do I find time to practice with a full time job?
+      - How do I practice more regularly?
 
   - id: practice-method
     title: practising well
@@ -101,6 +151,22 @@ topics:
       - How many times should I repeat something?
       - I can't focus for long
       - Should I record myself?
+      - How do I practice better?
+      - What's the right way to practice?
+      - I just run through my songs, is that bad
+      - How do I practice more efficiently?
+      - I can't concentrate when I practice
+      - I practice a lot but it doesn't stick
+      - How do pros practice?
+      - Is practicing slowly really better?
+      - How many reps should I do?
+      - I waste my practice time messing around
+      - How do I get the most out of a session?
+      - What I fix one day is gone the next?
+      - Should I keep a practice journal?
+      - I have ADHD and lose focus
+      - How can I practice more effectively?
+      - I don't really know how to practice
 
   - id: new-piece
     title: learning a new piece
@@ -119,6 +185,18 @@ topics:
       - I have a week to learn this
       - What are the steps for learning a song?
       - This piece is overwhelming
+      - How do I start learning a new song?
+      - We got a really hard piece and I'm lost
+      - The music is way above my level
+      - How do I learn my part fast?
+      - What's the best way to tackle a new solo?
+      - I have to learn this by next week
+      - Should I learn a piece in chunks?
+      - This song has so many notes I don't know where to start
+      - How do I work up a difficult etude?
+      - Just got my part and it looks scary
+      - What's the best way to learn a hard piece?
+      - We just got new music and it's too difficult
 
   - id: motivation
     title: motivation
@@ -131,7 +209,7 @@ topics:
       passion, demotivated, see the point, no point, why bother, enthusiasm, look forward dont, keep
       interested, stay interested, no energy
     hints: >-
-      fun, hate, enjoy
+      fun, hate, enjoy, boring, meh, apathy, uninspired, drag, dull
     asks:
       - I have lost my motivation
       - Practice is boring
@@ -159,6 +237,26 @@ topics:
       - I am burnt out
       - I have no energy for it lately
       - Band is not fun any more
+      - I want to quit
+      - I don't feel like practicing anymore
+      - Band isn't fun anymore
+      - I'm so burned out
+      - I'm sick of playing
+      - I hate practicing
+      - Should I quit band?
+      - I've lost the spark
+      - Playing feels like a chore
+      - I'm only doing it because my mom makes me
+      - Our music is so boring
+      - I get so frustrated I want to throw it
+      - Why should I keep going?
+      - My heart isn't in it
+      - How do I make it fun again?
+      - I don't want to play anymore
+      - I'm losing interest in band
+      - How do I get motivated to practice?
+      - I never feel like playing when I get home
+      - I have zero desire to practice
 
   - id: plateau
     title: feeling stuck
@@ -168,6 +266,8 @@ topics:
       same standard, get nowhere, stalled, going backward, next level, why not improve, still bad,
       still sound same, same for month, practise still, progress slow, getting worse, not getting
       better, dont think improve, stopped progress, sound the same, no better
+    hints: >-
+      stuck, stall, flatline, peaked
     asks:
       - I am not getting any better
       - I have hit a plateau
@@ -188,6 +288,20 @@ topics:
       - Why is my progress so slow?
       - How do I break through a plateau?
       - I don't seem to get any better
+      - I'm not improving
+      - I feel stuck
+      - I practice all the time and don't get better
+      - Haven't gotten better in months
+      - I think I've peaked
+      - I improved fast at first and now nothing
+      - I'm in a rut
+      - I feel like I'm getting worse the more I practice
+      - How do I get past intermediate?
+      - I've hit a wall
+      - I sound the same as last year
+      - My progress has flatlined
+      - I feel like I've stopped getting better
+      - No matter how much I practice I stay the same
 
   - id: confidence
     title: confidence
@@ -199,6 +313,8 @@ topics:
       bombed, already ahead, other kid better, friend better, im bad, am i bad, so bad at this,
       impostor, insecure, self conscious, lost chair, didnt make, everyone else good, made fun of,
       make fun of
+    hints: >-
+      inferior, inadequate, dumb, stupid, failure, humiliated, jealous, worst, hopeless
     asks:
       - Everyone else is better than me
       - I am the worst in my section
@@ -219,6 +335,27 @@ topics:
       - Others are so much better
       - I lost my confidence after a bad concert
       - I don't think I am cut out for this
+      - I'm the worst in the band
+      - Everybody is better than me
+      - I'm last chair and feel awful
+      - I feel like I'm just bad at this
+      - I didn't make the cut
+      - A freshman is better than me
+      - People laughed when I played
+      - I'm embarrassed to play out
+      - Maybe I don't have the talent
+      - How do I stop comparing myself to others?
+      - My director called me out and I feel dumb
+      - How do I be more confident?
+      - I feel like I'm holding the group back
+      - I don't belong with these players
+      - I messed up my solo and feel terrible about it
+      - I feel like I'm not good enough
+      - All my friends are better than me
+      - I think I'm just bad
+      - My friend never practices and is still better than me
+      - I work harder than the others and they're still ahead
+      - Everyone picks it up faster than I do
 
   - id: bad-day
     title: bad days
@@ -237,10 +374,21 @@ topics:
       - One day I have it and the next I don't
       - Today was a disaster
       - My lips feel stiff and strange today
+      - Why do I suddenly sound bad today?
+      - I could play it yesterday and now I can't
+      - Some days I'm great and other days I'm awful
+      - Having an off day
+      - Everything feels wrong today
+      - My playing is so up and down from day to day
+      - Today's practice was horrible
+      - It's like I forgot how to play overnight
+      - Chops feel weird this morning
+      - Why am I so inconsistent?
+      - I sound way worse today than yesterday
+      - Why can I play well one day and not the next?
 
   - id: returning
     title: coming back after a break
-    isDominant: true
     keywords: >-
       comeback, havent played, year off, year break, long break, returning, rusty, used to play,
       pick up again, start again, after year, year ago played, decade, year away, since school,
@@ -250,6 +398,8 @@ topics:
       out of shape, break year, break month, resume, dust off, quit year ago, am coming back, coming
       back to, coming back after, returning player, returner, time off, rebuild, lockdown, get back
       into, getting back into, get back to, am back after, lip back after, back into playing
+    hints: >-
+      again, years, ago, decades, former, lapsed, relearn
     asks:
       - I am coming back after twenty years
       - I used to play at school
@@ -274,6 +424,27 @@ topics:
       - I stopped during lockdown
       - Will it come back to me after so long?
       - I am an adult returning to it
+      - Haven't played in 25 years
+      - Getting back into it after a long time
+      - I played in college and want to start again
+      - Picking it back up now that the kids are grown
+      - Didn't touch it all summer and I'm rusty
+      - How long to get back to where I was?
+      - I quit after high school and miss it
+      - Found my old horn in the closet and want to play again
+      - Comeback player here, where do I start
+      - Took a few years off
+      - I used to be good and now I can barely play
+      - Relearning after decades away
+      - My last time playing was in 1995
+      - How do I ease back in without overdoing it?
+      - I'm starting again after 30 years away
+      - I played in school and want to get back into it
+      - I haven't played in ages, how do I get my chops back
+      - I haven't played since the eighties
+      - My last lesson was in 1990 and I've agreed to play again
+      - Not played since I was a kid and now I'm 58
+      - I have started again and my lip is nowhere near what it was
 
   - id: starting-out
     title: starting out
@@ -305,6 +476,24 @@ topics:
       - What do I do in my first month?
       - How hard is it to learn?
       - I am new, any advice?
+      - I just started, any tips
+      - Am I too old to start at 50?
+      - I've never played an instrument before
+      - How long till I sound decent?
+      - What should a total beginner learn first?
+      - Is this a hard instrument?
+      - Starting band this year what should I know
+      - Is it too late to start in high school?
+      - Can an adult learn from zero?
+      - How long before I can play real songs?
+      - What's the first thing to learn?
+      - I'm a newbie and overwhelmed
+      - What age can kids begin?
+      - I'm a total beginner, where do I begin
+      - I'm 60, is it too late to learn
+      - How long does it take to learn?
+      - I'm 70 and have never read music, is it hopeless
+      - I'm in sixth grade and just starting band
 
   - id: teacher
     title: lessons with a teacher
@@ -327,6 +516,20 @@ topics:
       - Is this app enough without a tutor?
       - My teacher and I don't get on
       - There is nobody nearby who teaches it
+      - Do I need private lessons?
+      - Can I teach myself?
+      - How do I find a private teacher?
+      - Are online lessons any good?
+      - Lessons are too expensive
+      - Is YouTube enough to learn?
+      - How do I know if my teacher is good?
+      - Should I switch teachers?
+      - Would a few lessons help as an adult?
+      - Is band class enough or do I need a tutor?
+      - How much do lessons cost?
+      - My two teachers tell me different things
+      - Should I get a private teacher?
+      - Can I get good without lessons?
 
   - id: joining-band
     title: joining a band
@@ -342,10 +545,22 @@ topics:
       - Are there groups for adult learners?
       - How good do I need to be for a town band?
       - I would like to play in an orchestra
+      - How do I find a community band?
+      - Am I good enough to join a group?
+      - Where can adults play?
+      - I want to play with other people
+      - What's the first rehearsal like?
+      - Are there bands for beginners my age?
+      - How do I keep playing after I graduate?
+      - Is there an orchestra near me I could join?
+      - What is New Horizons band?
+      - I'd like to meet other musicians to play with
+      - Thinking of joining the church ensemble
+      - I'd like to join a local band but I'm not sure I'm ready
+      - How do I find a group to play in?
 
   - id: quiet-practice
     title: practising quietly
-    isDominant: true
     keywords: >-
       neighbour, practise quiet, disturb, practice mute, practise night, silent practise, roommate,
       soundproof, thin wall, noise complain, dorm, annoy family, bother family, without annoy, live
@@ -356,6 +571,8 @@ topics:
       wake family, practise quietly, an apartment, my apartment, in apartment, apartment practise,
       parent loud, family loud, mum loud, mom loud, practise in a flat, live in a flat, neighbour
       loud
+    hints: >-
+      apartment, noise, walls, family, neighbour, sleeping, townhouse, duplex, complain
     asks:
       - How can I practise without disturbing anyone?
       - My neighbours complain
@@ -373,6 +590,21 @@ topics:
       - The people next door bang on the wall
       - Is there a way to make it quieter at home?
       - I share a house and feel bad about the noise
+      - How do I practice in an apartment?
+      - My family hates the noise
+      - How can I practice without waking the baby?
+      - My neighbors can hear everything
+      - Is there a way to make it silent?
+      - I can only practice after everyone is in bed
+      - Does playing into a closet help?
+      - Where can I practice in a dorm?
+      - My roommate gets annoyed
+      - How do I soundproof my room?
+      - My parents work from home and need quiet
+      - Is a practice mute worth it?
+      - I don't want to bother anybody
+      - How can I practice without annoying the neighbors?
+      - I need to practice quietly at night
 
   - id: away-practice
     title: practising without the instrument
@@ -388,3 +620,29 @@ topics:
       - What can I do on the train?
       - I left it at school over the weekend
       - How do I keep in shape while I am away?
+      - How do I practice without my horn?
+      - Going on vacation and can't take it
+      - My instrument is in the shop
+      - I forgot my instrument at school
+      - Can I practice in my head?
+      - What can I do on a long car ride?
+      - How do I keep my chops up while traveling for work?
+      - Does fingering along on a pencil help?
+      - I'll be at camp for a month with no instrument
+      - Ways to practice with no instrument
+      - How do I practice when I don't have my instrument?
+      - I'll be away for two weeks without it
+
+  - id: bad-habits
+    title: changing a bad habit
+    keywords: >-
+      bad habit, unlearn, old habit, wrong for years, old way, break habit
+    asks:
+      - How do I break a bad habit?
+      - I taught myself and picked up bad habits
+      - I have been playing wrong for years
+      - I slip back into my old way of playing
+      - How long does it take to unlearn something?
+      - I got worse after my teacher changed my technique
+      - How do I relearn my technique?
+      - The new way feels harder than the old way

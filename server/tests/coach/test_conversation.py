@@ -54,12 +54,26 @@ def test_comparison_with_another_instrument_is_about_the_own():
     assert compose("my tone is thin like a trumpet", "euphonium").topic_id == "tone"
 
 
+def test_former_instrument_is_not_the_subject():
+    assert compose("I came from trumpet and can't read bass clef", "euphonium").topic_id == "clefs"
+
+
 def test_part_that_the_instrument_lacks_is_declined():
     assert "not part of playing the flute" in compose_text("How do I oil my valves?", "flute")
 
 
-def test_question_on_two_topics_gets_both():
-    assert "On vibrato: " in compose_text("How do I do trills and vibrato?")
+def test_close_runner_up_is_offered():
+    text = compose_text("How do I do trills and vibrato?")
+    assert text.endswith("If you meant vibrato, ask me about that.")
+
+
+def test_clear_match_offers_no_other_topic():
+    assert "If you meant" not in compose_text("How do I oil my valves?")
+
+
+@pytest.mark.parametrize("opening", ["hey coach", "ok thanks, also", "Hello!"])
+def test_small_talk_does_not_outrank_a_question(opening):
+    assert compose(f"{opening} how do I get a better sound").topic_id == "tone"
 
 
 def test_named_term_is_defined():

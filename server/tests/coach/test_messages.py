@@ -2,6 +2,7 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlmodel import select
 
 from dev.app import create_dev_app
@@ -9,7 +10,9 @@ from dev.coach import CANNED_REPLY, SwitchableResponder
 from tests.coach.support import compose, create_long_tone_attempt, get_remaining_count, send_message
 from tests.support import get_error
 from windway.accounts.linking import merge_guest
+from windway.app import create_app
 from windway.catalogue.models import LessonRow
+from windway.coach.knowledge import load_knowledge
 from windway.coach.models import CoachUsage
 from windway.coach.quota import DAILY_MESSAGE_LIMIT, MAX_CONTEXT_CHANGES
 from windway.coach.responders import ComposerResponder
@@ -177,3 +180,9 @@ def test_slow_mode_gives_the_composed_reply():
     responder.modes_by_account_id["account"] = "slow"
     draft = compose("How do I warm up?")
     assert asyncio.run(responder.write_reply("account", draft)) == draft.answer.text
+
+
+def test_guide_is_loaded_at_start_up(settings, services):
+    load_knowledge.cache_clear()
+    with TestClient(create_app(settings, services)):
+        assert load_knowledge.cache_info().currsize == 1

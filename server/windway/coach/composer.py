@@ -6,10 +6,9 @@ from dataclasses import dataclass, replace
 from windway.coach.answers import conversation, notes, plan, practice, results
 from windway.coach.answers.answer import Answer
 from windway.coach.answers.from_guide import answer_from_guide
-from windway.coach.guide import Entry
+from windway.coach.guide import Entry, Topic
 from windway.coach.knowledge import Knowledge
 from windway.coach.language.question import Question, parse_question
-from windway.coach.language.search import TopicMatch
 from windway.coach.player import Player, create_player
 from windway.coach.schemas import MAX_QUESTION_LENGTH, CoachContext
 
@@ -19,9 +18,9 @@ OTHER_INSTRUMENT_TOPIC = "other-instrument"
 THANKS_TOPIC = "thanks"
 MAX_EARLIER_QUESTIONS = 10
 NEARBY_TOPIC_COUNT = 3
-MIN_NEARBY_SCORE = 0.9
-# A runner-up with this share of the best score is answered too.
-MIN_RUNNER_UP_SHARE = 0.85
+MIN_NEARBY_SCORE = 3.0
+# A runner-up with this share of the best score is offered.
+MIN_RUNNER_UP_SHARE = 0.75
 
 COMPUTED_ANSWERS: dict[str, Callable[[Question, Player], Answer]] = {
     "what-to-practise": practice.recommend_practice,
@@ -95,23 +94,18 @@ def _answer_question(question: Question, player: Player) -> Draft:
         answer = conversation.admit_unknown(player, suggestions)
         return Draft(text, player, UNKNOWN_TOPIC, answer, [])
 
-    answer = _answer_topic(matches[0], matches[1], question, player)
+    answer = _answer_topic(topic, question, player)
+    runner_up = matches[1]
+    is_close = runner_up.score >= MIN_RUNNER_UP_SHARE * matches[0].score
+    if is_close and runner_up.topic in nearby_topics and not topic.is_small_talk:
+        answer = conversation.offer_topic(answer, runner_up.topic)
     related_entries = [player.entries[nearby.id] for nearby in nearby_topics]
     return Draft(text, player, topic.id, answer, related_entries)
 
 
-def _answer_topic(
-    best: TopicMatch, runner_up: TopicMatch, question: Question, player: Player
-) -> Answer:
-    topic = best.topic
+def _answer_topic(topic: Topic, question: Question, player: Player) -> Answer:
     if topic.is_computed:
         return COMPUTED_ANSWERS[topic.id](question, player)
     if topic.id not in player.entries:
         return conversation.decline_other_topic(topic, player)
-    answer = answer_from_guide(player.entries[topic.id], question, player)
-    if not best.has_keyword:
-        return conversation.add_uncertainty(answer, topic)
-    is_close = runner_up.has_keyword and runner_up.score >= MIN_RUNNER_UP_SHARE * best.score
-    if is_close and runner_up.topic.id in player.entries:
-        return conversation.add_second_topic(answer, runner_up.topic, player)
-    return answer
+    return answer_from_guide(player.entries[topic.id], question, player)

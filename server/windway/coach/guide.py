@@ -21,10 +21,11 @@ class Topic(MusicModel):
     title: str
     is_computed: bool = False
     """The answer comes from code and the player's context, not from an entry."""
-    is_dominant: bool = False
-    """The topic is a cause or a situation, which outranks the symptoms named beside it."""
+    is_small_talk: bool = False
+    """The topic matches only a message that has no other subject."""
     keywords: CommaSeparated = ()
     hints: CommaSeparated = ()
+    """Related words, which are indexed but score no keyword match."""
     asks: tuple[str, ...]
 
 

@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
-from threading import Lock
 
 from windway.coach.fingerings import FingeringTable
 from windway.coach.guide import Guide, load_guide, read_yaml
@@ -12,8 +11,6 @@ from windway.coach.language.search import TopicIndex, list_guide_texts
 from windway.coach.language.terms import Analyzer, Vocabulary
 from windway.music.instruments import InstrumentTable, load_instruments
 from windway.music.intonation import IntonationTable, load_intonation
-
-_load_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -29,14 +26,9 @@ class Knowledge:
     intonation: IntonationTable
 
 
-def load_knowledge(content_directory: Path) -> Knowledge:
-    """Read and index the content once per process, also under concurrent first requests."""
-    with _load_lock:
-        return _build_knowledge(content_directory)
-
-
 @cache
-def _build_knowledge(content_directory: Path) -> Knowledge:
+def load_knowledge(content_directory: Path) -> Knowledge:
+    """Read and index the content. The router calls this at start-up to fill the cache."""
     coach_directory = content_directory / "coach"
     guide = load_guide(coach_directory)
     vocabulary = Vocabulary.model_validate(read_yaml(coach_directory / "vocabulary.yaml"))

@@ -1,14 +1,27 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
 
 from windway.accounts.dependencies import PremiumCaller
 from windway.body_limit import limit_body_size
 from windway.coach import service
+from windway.coach.knowledge import load_knowledge
 from windway.coach.schemas import CoachQuota, CoachReply, CoachRequest
-from windway.context import ContextDep
+from windway.context import Context, ContextDep
 
 MAX_BODY_BYTES = 512 * 1024
 
-router = APIRouter(prefix="/coach", tags=["coach"])
+
+@asynccontextmanager
+async def preload_knowledge(app: FastAPI) -> AsyncIterator[None]:
+    """Index the guide before the server accepts requests, so that no message waits for it."""
+    context: Context = app.state.context
+    load_knowledge(context.settings.content_directory)
+    yield
+
+
+router = APIRouter(prefix="/coach", tags=["coach"], lifespan=preload_knowledge)
 
 
 @router.post("/messages")

@@ -3,7 +3,6 @@
 from dataclasses import replace
 
 from windway.coach.answers.answer import Answer
-from windway.coach.answers.entries import format_entry
 from windway.coach.answers.wording import join_items
 from windway.coach.guide import Topic
 from windway.coach.language.follow_ups import FollowUp
@@ -11,7 +10,7 @@ from windway.coach.language.question import Question
 from windway.coach.player import Player
 
 # Questions on these topics name a second instrument without asking how to play it.
-TWO_INSTRUMENT_TOPICS = ("doubling", "ensemble", "hearing", "app-help")
+TWO_INSTRUMENT_TOPICS = ("doubling", "choosing-instrument", "ensemble", "hearing", "app-help")
 
 
 def introduce_coach(question: Question, player: Player) -> Answer:
@@ -40,15 +39,9 @@ def admit_unknown(player: Player, suggestions: list[Topic]) -> Answer:
     )
 
 
-def add_uncertainty(answer: Answer, topic: Topic) -> Answer:
-    """Name the topic of a weak match, so that the player can tell if it is the wrong one."""
-    opening = f"I think this is about {topic.title}. If not, try asking in other words."
-    return replace(answer, paragraphs=(opening, *answer.paragraphs))
-
-
-def add_second_topic(answer: Answer, topic: Topic, player: Player) -> Answer:
-    second_text = format_entry(player.entries[topic.id], player).text
-    return replace(answer, paragraphs=(*answer.paragraphs, f"On {topic.title}: {second_text}"))
+def offer_topic(answer: Answer, topic: Topic) -> Answer:
+    offer = f"If you meant {topic.title}, ask me about that."
+    return replace(answer, paragraphs=(*answer.paragraphs, offer))
 
 
 def request_subject() -> Answer:

@@ -22,8 +22,7 @@ class Keyword:
     is_phrase: bool
 
     @classmethod
-    def from_text(cls, text: str, analyzer: Analyzer) -> Self:
-        terms = analyzer.extract_terms(text)
+    def from_terms(cls, terms: Terms, analyzer: Analyzer) -> Self:
         is_phrase = not analyzer.linking_terms.isdisjoint(terms)
         return cls(terms, frozenset(analyzer.remove_stop_terms(terms)), is_phrase)
 

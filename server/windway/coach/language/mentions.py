@@ -23,7 +23,7 @@ _DURATION = re.compile(
 )
 _NOTE = re.compile(
     r"(?:\b(?P<prefix>low|bottom|middle|high|top|concert|open|my|written) )?"
-    r"(?<![\w.#])(?P<letter>[a-g])(?P<accidental>#|b| ?sharp| ?flat| natural)?(?P<octave>[0-8])?"
+    r"(?<![\w.#])(?P<letter>[a-g])(?P<accidental>##?|b| ?sharp| ?flat| natural)?(?P<octave>[0-8])?"
     r"(?![\w#]|\.\w)",
     re.IGNORECASE,
 )
@@ -31,7 +31,8 @@ _NOTE = re.compile(
 _PREDICATE_START = re.compile(r"\b(?:is|whys|are)(?: my| the)? $", re.IGNORECASE)
 _PREDICATE_END = re.compile(r"\s*(?:$|[?.!,]|(?:when|all|and|even|every)\b)", re.IGNORECASE)
 _INSTRUMENT = re.compile(
-    r"(?<!like a )(?<!like an )(?<!than a )\b(flute|oboe|clarinet|sax(?:ophone)?|trumpet|trombone"
+    r"(?<!like a )(?<!like an )(?<!than a )(?<!from )"
+    r"\b(flute|oboe|clarinet|sax(?:ophone)?|trumpet|trombone"
     r"|euphonium|tuba|bassoon|(?<=french )horn|guitar|violin|viola|cello|drums|ukulele|banjo"
     r"|harmonica|bagpipes|recorder|harp|(?:(?<=learn )|(?<=tune my )|(?<=play the ))piano)\b"
 )
@@ -48,7 +49,7 @@ class NoteMention:
 
 def normalize_text(text: str) -> str:
     """Reduce `text` to ASCII with single spaces and no apostrophes. Case is kept."""
-    text = text.translate(str.maketrans("♯♭’‘-–—", "#b''   "))
+    text = text.replace("𝄪", "##").translate(str.maketrans("♯♭’‘-–—", "#b''   "))
     text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
     text = re.sub(r"\b([A-G][#b]?)'s\b", r"\1", text)
     text = re.sub(r"'ll\b", " will", text)

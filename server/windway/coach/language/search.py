@@ -1,60 +1,78 @@
 """Ranks the guide's topics for a question, with BM25 and each topic's keywords."""
 
-import math
 from collections.abc import Iterable
 from dataclasses import dataclass
+from itertools import pairwise
 
 import bm25s
 
-from windway.coach.guide import Entry, Guide, Topic
+from windway.coach.guide import Guide, Topic
 from windway.coach.language.keywords import Keyword, score_keywords
 from windway.coach.language.terms import Analyzer, Terms
 from windway.music.types import Instrument
 
-KEYWORD_WEIGHT = 1.0
-DOMINANT_KEYWORD_WEIGHT = 1.3
-HINT_WEIGHT = 0.3
-# The keyword score of a question that equals one of the topic's asks.
-EXACT_ASK_SCORE = 5.0
-TOPIC_TEXT_WEIGHT = 0.32
-ENTRY_TEXT_WEIGHT = 0.12
-# Players ask about some topics far more often. The number of asks stands for that.
-ASK_COUNT_WEIGHT = 0.35
-# The factor for a topic that has no entry for the player's instrument.
-OTHER_INSTRUMENT_WEIGHT = 0.6
+# The weights are relative to the BM25 score of the topic's own terms.
+TERM_PAIR_WEIGHT = 0.3
+ENTRY_WEIGHT = 0.3
+KEYWORD_WEIGHT = 1.4
+# For a question that equals the topic's title or one of its asks.
+EXACT_MATCH_BONUS = 10.0
+# For a topic that has no entry for the player's instrument.
+OTHER_INSTRUMENT_PENALTY = 2.5
+# How many times the keywords and hints occur in a topic's document.
+KEYWORD_REPEAT_COUNT = 2
+BM25_K1 = 2.0
 
-MIN_SCORE_WITH_HINT = 0.65
-MIN_SCORE_WITHOUT_HINT = 1.0
-DECISIVE_SCORE = 2.8
-# Shares of the question's subject terms.
-MAX_SHARE_ABSENT_FROM_GUIDE = 0.4
-MIN_SHARE_IN_TOPIC_WITH_KEYWORD = 0.5
-MIN_SHARE_IN_TOPIC_WITHOUT_KEYWORD = 0.6
+MIN_SCORE = 3.5
+MIN_SMALL_TALK_SCORE = 2.0
+MIN_SCORE_WITH_OFF_TOPIC_TERM = 5.5
+# Without a music term, MIN_SCORE rises by this times the share of terms that the topic lacks.
+UNCOVERED_SHARE_PENALTY = 5.5
 
 
 @dataclass(frozen=True)
 class TopicMatch:
     topic: Topic
     score: float
-    """The evidence in the question."""
-    rank_score: float
-    """`score` with a bonus for common topics."""
-    has_keyword: bool
-    has_hint: bool
 
 
 def list_guide_texts(guide: Guide) -> list[str]:
-    texts = [text for topic in guide.topics.values() for text in _list_topic_texts(topic)]
-    entries = [entry for file in guide.files.values() for entry in file.entries]
-    return texts + [text for entry in entries for text in _list_entry_texts(entry)]
+    return [
+        text
+        for topic in guide.topics.values()
+        for text in (*_list_topic_texts(topic), *_list_entry_texts(topic, guide))
+    ]
 
 
 def _list_topic_texts(topic: Topic) -> list[str]:
-    return [topic.title, *topic.keywords, *topic.hints, *topic.asks]
+    return [topic.title, *topic.asks, *(topic.keywords + topic.hints) * KEYWORD_REPEAT_COUNT]
 
 
-def _list_entry_texts(entry: Entry | None) -> list[str]:
-    return [entry.answer, entry.why, entry.more, *entry.levels.values()] if entry else []
+def _list_entry_texts(topic: Topic, guide: Guide) -> list[str]:
+    """Return the texts of every entry for `topic`. A computed topic has only its asks."""
+    return [
+        text
+        for file in guide.files.values()
+        for entry in file.entries
+        if entry.topic == topic.id
+        for text in (entry.answer, entry.why, entry.more, *entry.levels.values())
+    ] or list(topic.asks)
+
+
+def _list_term_pairs(terms: Terms) -> Terms:
+    return tuple(" ".join(pair) for pair in pairwise(terms))
+
+
+def _build_index(documents: Iterable[Iterable[Terms]]) -> bm25s.BM25:
+    index = bm25s.BM25(k1=BM25_K1)
+    corpus = [[term for terms in document for term in terms] for document in documents]
+    index.index(corpus, show_progress=False)
+    return index
+
+
+def _create_query(terms: Terms) -> list[str]:
+    # bm25s needs at least one token, and ignores those that it has not indexed.
+    return sorted(set(terms)) or ["?"]
 
 
 class TopicIndex:
@@ -62,105 +80,77 @@ class TopicIndex:
         self._guide = guide
         self._analyzer = analyzer
         self._topics = list(guide.topics.values())
-        self._keywords = {topic.id: self._parse_keywords(topic.keywords) for topic in self._topics}
-        self._hints = {topic.id: self._parse_keywords(topic.hints) for topic in self._topics}
-        self._topic_id_by_ask = {
-            analyzer.extract_terms(ask): topic.id for topic in self._topics for ask in topic.asks
+        terms_by_text = {
+            text: analyzer.extract_terms(text) for text in set(list_guide_texts(guide))
         }
-        self._terms_by_text = {
-            text: analyzer.extract_content_terms(text) for text in list_guide_texts(guide)
-        }
-        self._known_terms = analyzer.music_terms.union(*self._terms_by_text.values())
+        documents = [
+            [terms_by_text[text] for text in _list_topic_texts(topic)] for topic in self._topics
+        ]
+        self._term_index = _build_index(documents)
+        self._pair_index = _build_index(map(_list_term_pairs, item) for item in documents)
+        self._entry_index = _build_index(
+            (terms_by_text[text] for text in _list_entry_texts(topic, guide))
+            for topic in self._topics
+        )
         self._terms_by_topic = {
-            topic.id: {
-                term for text in _list_topic_texts(topic) for term in self._terms_by_text[text]
-            }
+            topic.id: {term for terms in document for term in terms}
+            for topic, document in zip(self._topics, documents, strict=True)
+        }
+        self._keywords = {
+            topic.id: [Keyword.from_terms(terms_by_text[text], analyzer) for text in topic.keywords]
             for topic in self._topics
         }
-        self._topic_index = self._build_index(_list_topic_texts(topic) for topic in self._topics)
-        self._entry_indexes = {
-            instrument: self._build_index(
-                _list_entry_texts(entries.get(topic.id)) or list(topic.asks)
-                for topic in self._topics
-            )
-            for instrument, entries in guide.entries.items()
+        self._topic_id_by_terms = {
+            terms_by_text[text]: topic.id
+            for topic in self._topics
+            for text in (topic.title, *topic.asks)
         }
 
     def rank_topics(self, terms: Terms, instrument: Instrument) -> list[TopicMatch]:
-        """Return every topic, best first."""
-        # bm25s needs at least one token, and ignores those that it has not indexed.
-        query = sorted(set(self._analyzer.remove_stop_terms(terms))) or ["?"]
-        text_scores = TOPIC_TEXT_WEIGHT * self._topic_index.get_scores(query)
-        text_scores += ENTRY_TEXT_WEIGHT * self._entry_indexes[instrument].get_scores(query)
+        """Return the topics, best first. Small talk is included only if it covers every term."""
+        content_terms = self._analyzer.remove_stop_terms(terms)
+        text_scores = (
+            self._term_index.get_scores(_create_query(terms))
+            + TERM_PAIR_WEIGHT * self._pair_index.get_scores(_create_query(_list_term_pairs(terms)))
+            + ENTRY_WEIGHT * self._entry_index.get_scores(_create_query(content_terms))
+        )
         matches = [
-            self._score_topic(topic, float(text_score), terms, instrument)
+            TopicMatch(topic, float(text_score) + self._score_topic(topic, terms, instrument))
             for topic, text_score in zip(self._topics, text_scores, strict=True)
+            if not topic.is_small_talk or self._measure_coverage(topic, terms) == 1
         ]
-        return sorted(matches, key=lambda match: -match.rank_score)
+        return sorted(matches, key=lambda match: -match.score)
 
     def is_answerable(self, match: TopicMatch, terms: Terms) -> bool:
-        """Decide whether `match` fits, or the question is about something else.
-
-        Without a music term, the topic must account for most of the question.
-        """
-        analyzer = self._analyzer
-        min_score = MIN_SCORE_WITH_HINT if match.has_hint else MIN_SCORE_WITHOUT_HINT
-        if match.score < min_score and not match.has_keyword:
-            return False
-        subject_terms = {
-            term
-            for term in analyzer.remove_stop_terms(terms)
-            if term not in analyzer.neutral_terms and not term[0].isdigit()
-        }
-        term_count = len(subject_terms)
-        absent_count = len(subject_terms - self._known_terms)
-        is_in_guide = absent_count <= MAX_SHARE_ABSENT_FROM_GUIDE * term_count
+        """Decide whether `match` fits, or the question is about something else."""
+        if match.topic.is_small_talk:
+            return match.score >= MIN_SMALL_TALK_SCORE
+        is_off_topic = not self._analyzer.off_topic_terms.isdisjoint(terms)
         if self.has_music_term(terms):
-            # A guide entry can open by naming its topic. A computed answer needs a closer fit.
-            if match.has_keyword or not match.topic.is_computed:
-                return match.has_keyword or is_in_guide
-        elif not analyzer.off_topic_terms.isdisjoint(terms):
-            return False
-        if match.score >= DECISIVE_SCORE:
-            return True
-        min_share = (
-            MIN_SHARE_IN_TOPIC_WITH_KEYWORD
-            if match.has_keyword
-            else MIN_SHARE_IN_TOPIC_WITHOUT_KEYWORD
-        )
-        topic_count = len(subject_terms & self._terms_by_topic[match.topic.id])
-        return is_in_guide and topic_count >= min_share * term_count
+            return match.score >= (MIN_SCORE_WITH_OFF_TOPIC_TERM if is_off_topic else MIN_SCORE)
+        uncovered_share = 1 - self._measure_coverage(match.topic, terms)
+        min_score = MIN_SCORE + UNCOVERED_SHARE_PENALTY * uncovered_share
+        return not is_off_topic and match.score >= min_score
 
     def has_music_term(self, terms: Terms) -> bool:
         return not self._analyzer.music_terms.isdisjoint(terms)
 
-    def _score_topic(
-        self, topic: Topic, text_score: float, terms: Terms, instrument: Instrument
-    ) -> TopicMatch:
+    def _measure_coverage(self, topic: Topic, terms: Terms) -> float:
+        """Return the share of the subject terms in `terms` that the topic's document has."""
+        subject_terms = {
+            term
+            for term in self._analyzer.remove_stop_terms(terms)
+            if term not in self._analyzer.neutral_terms and not term[0].isdigit()
+        }
+        covered_terms = subject_terms & self._terms_by_topic[topic.id]
+        return len(covered_terms) / len(subject_terms) if subject_terms else 1
+
+    def _score_topic(self, topic: Topic, terms: Terms, instrument: Instrument) -> float:
+        """Return the part of the score that does not come from BM25."""
         keyword_score = score_keywords(self._keywords[topic.id], terms, self._analyzer.stop_terms)
-        if self._topic_id_by_ask.get(terms) == topic.id:
-            keyword_score = EXACT_ASK_SCORE
-        hint_score = score_keywords(self._hints[topic.id], terms, self._analyzer.stop_terms)
-        keyword_weight = DOMINANT_KEYWORD_WEIGHT if topic.is_dominant else KEYWORD_WEIGHT
-        score = text_score + max(keyword_weight * keyword_score, HINT_WEIGHT * hint_score)
-        bonus = ASK_COUNT_WEIGHT * math.log(len(topic.asks)) * min(1, score)
-        applies = topic.is_computed or topic.id in self._guide.entries[instrument]
-        weight = 1 if applies else OTHER_INSTRUMENT_WEIGHT
-        return TopicMatch(
-            topic,
-            score=weight * score,
-            rank_score=weight * score + (bonus if applies else 0),
-            has_keyword=keyword_score > 0,
-            has_hint=hint_score > 0,
-        )
-
-    def _parse_keywords(self, texts: Iterable[str]) -> list[Keyword]:
-        return [Keyword.from_text(text, self._analyzer) for text in texts]
-
-    def _build_index(self, documents: Iterable[list[str]]) -> bm25s.BM25:
-        index = bm25s.BM25(b=0.5)
-        index.index(
-            [[term for text in texts for term in self._terms_by_text[text]] for texts in documents],
-            show_progress=False,
-        )
-        return index
+        score = KEYWORD_WEIGHT * keyword_score
+        if self._topic_id_by_terms.get(terms) == topic.id:
+            score += EXACT_MATCH_BONUS
+        if not topic.is_computed and topic.id not in self._guide.entries[instrument]:
+            score -= OTHER_INSTRUMENT_PENALTY
+        return score

@@ -85,9 +85,6 @@ class Analyzer:
             index += len(phrase)
         return tuple(terms)
 
-    def extract_content_terms(self, text: str) -> Terms:
-        return self.remove_stop_terms(self.extract_terms(text))
-
     def remove_stop_terms(self, terms: Terms) -> Terms:
         return tuple(term for term in terms if term not in self.stop_terms)
 
