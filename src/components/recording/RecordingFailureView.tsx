@@ -16,7 +16,7 @@ const FAILURES: Record<RecordingFailure, { icon: IconSource; title: string; mess
     icon: MicOff,
     title: "Windway needs the microphone",
     message:
-      "It has to hear you to measure your playing. Allow the microphone in your phone's settings. Your sound stays on this device.",
+      "It has to hear you to measure your playing. Allow the microphone in your phone's settings. Your sound is never sent to us.",
   },
   unclear: {
     icon: Ear,
