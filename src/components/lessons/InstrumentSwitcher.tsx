@@ -31,14 +31,12 @@ export function InstrumentSwitcher({ instrument, onChange }: Props) {
       <Touchable
         aria-label={`${name}, switch instrument`}
         onPress={() => setIsOpen(true)}
-        style={[styles.pill, { backgroundColor: colors.accentSoft }]}
+        style={[styles.pill, isNarrow && styles.narrowPill, { backgroundColor: colors.accentSoft }]}
       >
-        <InstrumentArt instrument={instrument} size={22} color={colors.accent} />
-        {!isNarrow && (
-          <Text variant="smallBold" color="onAccentSoft">
-            {name}
-          </Text>
-        )}
+        {!isNarrow && <InstrumentArt instrument={instrument} size={22} color={colors.accent} />}
+        <Text variant="smallBold" color="onAccentSoft">
+          {name}
+        </Text>
         <Icon source={ChevronDown} color="onAccentSoft" size={16} />
       </Touchable>
       <Sheet isVisible={isOpen} title="Browse lessons for" onClose={() => setIsOpen(false)}>
@@ -59,4 +57,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
+  narrowPill: { gap: 0, paddingLeft: 10, paddingRight: spacing.xs },
 });

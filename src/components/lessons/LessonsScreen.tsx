@@ -5,12 +5,10 @@ import { IconButton } from "@/src/components/ui/IconButton";
 import { Screen } from "@/src/components/ui/Screen";
 import { TitleHeader } from "@/src/components/ui/TitleHeader";
 import { findNextLesson } from "@/src/domain/lessons/nextLesson";
-import { getInstrument } from "@/src/domain/music/instruments";
 import type { Profile } from "@/src/domain/records";
 import { useCatalogue } from "@/src/hooks/useCatalogue";
 import { useLessonProgress } from "@/src/hooks/useLessonProgress";
 import { useProfile } from "@/src/hooks/useProfile";
-import { useIsNarrow } from "@/src/theme/breakpoints";
 import { ThemeProvider } from "@/src/theme/useTheme";
 
 import { EmptyCatalogueView } from "./EmptyCatalogueView";
@@ -26,7 +24,6 @@ function CatalogueBrowser({ profile }: Props) {
   const [isSearching, setIsSearching] = useState(false);
   const catalogue = useCatalogue(instrument);
   const progress = useLessonProgress();
-  const isNarrow = useIsNarrow();
   const list =
     progress && !catalogue.emptyReason
       ? {
@@ -36,9 +33,8 @@ function CatalogueBrowser({ profile }: Props) {
         }
       : null;
 
-  // A narrow screen has no room for the instrument's name in the switcher.
   const header = (
-    <TitleHeader title="Lessons" overline={isNarrow ? getInstrument(instrument).name : undefined}>
+    <TitleHeader title="Lessons">
       {list && (
         <IconButton
           icon={Search}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrow } from "@/src/theme/breakpoints";
 import { sizes, spacing } from "@/src/theme/tokens";
 
 import { Row } from "./Row";
@@ -10,6 +11,7 @@ type Props = { title: string; overline?: string; children?: ReactNode };
 
 /** The large title of a tab. Its children sit at the trailing edge. */
 export function TitleHeader({ title, overline, children }: Props) {
+  const isNarrow = useIsNarrow();
   return (
     <Row isSpread gap="sm" style={styles.header}>
       <View style={styles.titles}>
@@ -18,7 +20,7 @@ export function TitleHeader({ title, overline, children }: Props) {
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isNarrow ? "headline" : "title"}>
           {title}
         </Text>
       </View>
