@@ -11,6 +11,7 @@ import { Row } from "@/src/components/ui/Row";
 import { Text } from "@/src/components/ui/Text";
 import { formatScaleName, type Exercise } from "@/src/domain/music/exercise";
 import { getConcertName } from "@/src/domain/music/exerciseSettings";
+import { formatTransposition } from "@/src/domain/music/instruments";
 import { formatNoteName } from "@/src/domain/music/notes";
 import { buildPerformancePlan } from "@/src/domain/music/performancePlan";
 import { useBestScore } from "@/src/hooks/useAttempts";
@@ -21,10 +22,14 @@ import { spacing } from "@/src/theme/tokens";
 type Props = { exercise: Exercise };
 
 export function SheetMusicCard({ exercise }: Props) {
-  const { a4Hz } = useProfile();
+  const { a4Hz, transposition } = useProfile();
   const bestScore = useBestScore(exercise);
   const listen = useListen(useMemo(() => buildPerformancePlan(exercise, a4Hz), [exercise, a4Hz]));
-  const concertPitch = `Concert ${formatNoteName(getConcertName(exercise))}`;
+  const details = [
+    exercise.transposition !== transposition && formatTransposition(exercise.transposition),
+    `Concert ${formatNoteName(getConcertName(exercise))}`,
+    bestScore !== null && `best ${bestScore}`,
+  ];
   return (
     <Card testID="sheet-music" style={styles.card}>
       <Row isSpread style={styles.heading}>
@@ -33,7 +38,7 @@ export function SheetMusicCard({ exercise }: Props) {
             {exercise.kind === "scale" ? formatScaleName(exercise) : formatNoteName(exercise.note)}
           </Text>
           <Text variant="small" color="textMuted">
-            {bestScore === null ? concertPitch : `${concertPitch} · best ${bestScore}`}
+            {details.filter(Boolean).join(" · ")}
           </Text>
         </View>
         <Button

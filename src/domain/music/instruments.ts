@@ -89,6 +89,13 @@ export function getNotationShift(id: Transposition): number {
   return row.clef === defaultRow.clef ? 0 : defaultRow.soundingOffset - row.soundingOffset;
 }
 
+/** "Trumpet", or "Saxophone, tenor" for an instrument with several transpositions. */
+export function formatTransposition(id: Transposition): string {
+  const { instrument, label } = getTransposition(id);
+  const { name } = getInstrument(instrument);
+  return listTranspositions(instrument).length > 1 ? `${name}, ${label.toLowerCase()}` : name;
+}
+
 export function isInRange(midi: number, [lowest, highest]: MidiRange): boolean {
   return midi >= lowest && midi <= highest;
 }

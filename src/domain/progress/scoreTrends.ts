@@ -3,12 +3,7 @@ import {
   formatExerciseTitle,
   type Exercise,
 } from "@/src/domain/music/exercise";
-import {
-  getInstrument,
-  getTransposition,
-  listTranspositions,
-  type Transposition,
-} from "@/src/domain/music/instruments";
+import { formatTransposition, type Transposition } from "@/src/domain/music/instruments";
 import { formatNoteName } from "@/src/domain/music/notes";
 import type { Attempt } from "@/src/domain/records";
 import { formatCount } from "@/src/domain/text";
@@ -47,16 +42,10 @@ export function describeScoreChange(change: number): string {
   return `${change > 0 ? "Up" : "Down"} ${formatCount(Math.abs(change), "point")}`;
 }
 
-function formatInstrument({ instrument, transposition }: Exercise): string {
-  const { name } = getInstrument(instrument);
-  const hasVariants = listTranspositions(instrument).length > 1;
-  return hasVariants ? `${name}, ${getTransposition(transposition).label.toLowerCase()}` : name;
-}
-
 /** Names whatever tells apart two exercises with one title, including another instrument. */
 export function formatTrendSettings(exercise: Exercise, ownTransposition: Transposition): string {
   return [
-    exercise.transposition !== ownTransposition && formatInstrument(exercise),
+    exercise.transposition !== ownTransposition && formatTransposition(exercise.transposition),
     formatExerciseSettings(exercise),
     exercise.kind === "scale" && `from ${formatNoteName(exercise.startNote)}`,
   ]
