@@ -123,6 +123,25 @@ def test_invalid_record_is_reported_and_does_not_block_the_others(phone, invalid
 
 
 @pytest.mark.parametrize(
+    "changes",
+    [
+        {"profile": build_profile(transposition="horn")},
+        {
+            "attempts": [
+                build_attempt(exercise=build_attempt()["exercise"] | {"instrument": "horn"})
+            ]
+        },
+    ],
+    ids=["profile", "attempt"],
+)
+def test_transposition_of_another_instrument_is_rejected(phone, changes):
+    (rejected,) = phone.push(**changes, sessions=[build_session()])["rejected"]
+
+    assert [detail["field"] for detail in rejected["details"]] == ["transposition"]
+    assert phone.pull()["changes"] == NO_CHANGES | {"sessions": [build_session()]}
+
+
+@pytest.mark.parametrize(
     ("body", "field"),
     [
         ('{"sessions": [{"note": "\\ud83c"}]}', "note"),

@@ -44,6 +44,11 @@ class InstrumentTable(MusicModel):
     def get_default_transposition(self, instrument: Instrument) -> TranspositionRow:
         return self.get_transposition(self.get_instrument(instrument).default_transposition)
 
+    def validate_transposition(self, instrument: Instrument, transposition: Transposition) -> None:
+        """Raise ValueError unless `transposition` is a row of `instrument`."""
+        if self.get_transposition(transposition).instrument != instrument:
+            raise ValueError(f"transposition {transposition} does not belong to {instrument}")
+
 
 @cache
 def load_instruments(content_directory: Path) -> InstrumentTable:

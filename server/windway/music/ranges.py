@@ -1,7 +1,7 @@
-"""Checks of an exercise against the written range of an instrument."""
+"""Checks of an exercise preset against the written range of an instrument."""
 
-from windway.music.exercises import Exercise, ExercisePreset, ScaleExercise, ScalePreset
-from windway.music.instruments import InstrumentTable, TranspositionRow
+from windway.music.exercises import ExercisePreset, ScalePreset
+from windway.music.instruments import TranspositionRow
 from windway.music.notes import format_note, parse_note
 from windway.music.scales import list_start_notes
 
@@ -17,23 +17,6 @@ def validate_preset_range(preset: ExercisePreset, transposition: TranspositionRo
             )
     elif not lowest <= parse_note(preset.note) <= highest:
         raise ValueError(f"note {preset.note} is outside {_describe_range(transposition)}")
-
-
-def validate_exercise(exercise: Exercise, instruments: InstrumentTable) -> None:
-    """Raise ValueError unless the transposition, notes and instrument of `exercise` agree."""
-    transposition = instruments.get_transposition(exercise.transposition)
-    if transposition.instrument != exercise.instrument:
-        raise ValueError(
-            f"transposition {exercise.transposition} does not belong to {exercise.instrument}"
-        )
-    validate_preset_range(exercise, transposition)
-    if isinstance(exercise, ScaleExercise):
-        start_notes = list_start_notes(exercise, transposition.full_range)
-        if parse_note(exercise.start_note) not in start_notes:
-            raise ValueError(
-                f"startNote {exercise.start_note} is not a tonic of {exercise.key} that keeps "
-                f"the scale inside {_describe_range(transposition)}"
-            )
 
 
 def _describe_range(transposition: TranspositionRow) -> str:

@@ -2,7 +2,8 @@
 
 from pydantic import ValidationError
 
-from windway.errors import list_error_details
+from windway.errors import ErrorDetail, list_error_details
+from windway.music.instruments import InstrumentTable
 from windway.sync.records import (
     Collection,
     Record,
@@ -30,7 +31,18 @@ def parse_record(collection: Collection, value: object) -> Record:
     return RECORD_TYPES[collection].model_validate(value, from_attributes=False)
 
 
-def parse_push(push: PushRequest) -> tuple[list[tuple[Collection, Record]], list[RejectedRecord]]:
+def validate_record_transposition(record: Record, instruments: InstrumentTable) -> None:
+    """Raise ValueError if `record` pairs an instrument with another's transposition."""
+    if isinstance(record, SyncProfile):
+        instruments.validate_transposition(record.instrument, record.transposition)
+    elif isinstance(record, SyncAttempt):
+        exercise = record.exercise
+        instruments.validate_transposition(exercise.instrument, exercise.transposition)
+
+
+def parse_push(
+    push: PushRequest, instruments: InstrumentTable
+) -> tuple[list[tuple[Collection, Record]], list[RejectedRecord]]:
     """Return the valid records with their collections, and a report of the invalid ones."""
     values_by_collection: dict[Collection, list[object]] = {
         "profile": [] if push.profile is None else [push.profile],
@@ -42,8 +54,17 @@ def parse_push(push: PushRequest) -> tuple[list[tuple[Collection, Record]], list
     for collection, values in values_by_collection.items():
         for index, value in enumerate(values):
             try:
-                records.append((collection, parse_record(collection, value)))
-            except ValidationError as error:
-                details = list_error_details(error.errors())
+                record = parse_record(collection, value)
+                validate_record_transposition(record, instruments)
+            except ValueError as error:
+                details = describe_rejection(error)
                 rejected.append(RejectedRecord(collection=collection, index=index, details=details))
+            else:
+                records.append((collection, record))
     return records, rejected
+
+
+def describe_rejection(error: ValueError) -> list[ErrorDetail]:
+    if isinstance(error, ValidationError):
+        return list_error_details(error.errors())
+    return [ErrorDetail(field="transposition", message=str(error))]

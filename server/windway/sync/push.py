@@ -9,6 +9,7 @@ from windway.accounts.service import lock_account
 from windway.accounts.tokens import Caller
 from windway.context import Context
 from windway.live.events import publish_event
+from windway.music.instruments import load_instruments
 from windway.sync.changes import group_changes
 from windway.sync.merging import EditResolver, merge_record
 from windway.sync.parsing import parse_push, parse_record
@@ -27,7 +28,7 @@ class Version:
 
 def push_changes(context: Context, caller: Caller, push: PushRequest) -> dict[str, Any]:
     """Merge the valid records of `push` in one transaction, and return a `PushResult` shape."""
-    records, rejected = parse_push(push)
+    records, rejected = parse_push(push, load_instruments(context.settings.content_directory))
     pushed = [((collection, get_record_id(record)), record) for collection, record in records]
 
     with context.database.begin() as session:
