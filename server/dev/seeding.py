@@ -30,9 +30,9 @@ def seed_catalogue(context: Context) -> None:
         videos = session.exec(select(LessonRow.instrument, LessonRow.video_key)).all()
     uploaded_instruments = {name for name, key in videos if storage.uploads.has_file(key)}
     lessons = [
-        storage.add_samples(entry.lesson, instruments)
-        for entry in manifests.entries
-        if entry.lesson.instrument not in uploaded_instruments
+        storage.add_samples(lesson, instruments)
+        for lesson in manifests.list_valid_lessons()
+        if lesson.instrument not in uploaded_instruments
     ]
     if lessons:
         record_media(context, {key: item.duration_sec for key, item in storage.samples.items()})

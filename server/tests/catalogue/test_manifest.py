@@ -160,6 +160,25 @@ def test_every_problem_of_a_lesson_is_listed(load_content):
     assert list_positions(load_content(content)) == [(5, "level"), (7, "order")]
 
 
+@pytest.mark.parametrize("titles", [("", "Valid"), ("Valid", "")])
+def test_lesson_with_an_invalid_field_gets_the_other_checks(tmp_path, instruments, titles):
+    exercise = {"kind": "longTone", "note": "C2", "durationSec": 8, "dynamic": "mf"}
+    lessons = [create_lesson(title=titles[0]), create_lesson(title=titles[1], exercise=exercise)]
+    path = write_manifest(tmp_path / "lessons.yaml", lessons)
+
+    problems = load_manifests([path], instruments).problems
+
+    assert [problem.location.field for problem in problems] == ["title", "id", "order", "exercise"]
+
+
+def test_invalid_values_are_not_reported_as_duplicates(tmp_path, instruments):
+    path = write_manifest(tmp_path / "lessons.yaml", [create_lesson(0, id="!") for _ in range(2)])
+
+    problems = load_manifests([path], instruments).problems
+
+    assert [problem.location.field for problem in problems] == ["id", "order", "id", "order"]
+
+
 def test_duplicate_id_across_files_names_both_files(tmp_path, instruments):
     write_manifest(tmp_path / "a.yaml", [create_lesson(1, id="shared")])
     write_manifest(tmp_path / "b.YML", [create_lesson(2, id="Shared")])

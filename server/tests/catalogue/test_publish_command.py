@@ -17,6 +17,7 @@ from tests.catalogue.factories import (
     write_manifest,
     write_video,
 )
+from tests.support import WAIT_TIMEOUT_SEC
 from windway.app import create_app
 from windway.cli import app as cli
 from windway.services import create_services
@@ -31,7 +32,7 @@ def server_url(settings):
         thread = Thread(target=server.run, args=[[listener]])
         thread.start()
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        httpx.get(f"{url}/catalogue", timeout=30).raise_for_status()
+        fetch_url(f"{url}/catalogue").raise_for_status()
         yield url
         server.should_exit = True
         thread.join()
@@ -57,15 +58,19 @@ def run_publish(run_command, server_url):
     return invoke_with_server
 
 
+def fetch_url(url):
+    return httpx.get(url, timeout=WAIT_TIMEOUT_SEC)
+
+
 def fetch_lessons(server_url):
-    return httpx.get(f"{server_url}/catalogue").json()["lessons"]
+    return fetch_url(f"{server_url}/catalogue").json()["lessons"]
 
 
 def test_published_video_plays(run_publish, server_url, video_content):
     result = run_publish([create_lesson()])
 
-    stream = httpx.get(f"{server_url}/lessons/trumpet-1/stream").json()
-    assert (result.exit_code, httpx.get(server_url + stream["url"]).content) == (0, video_content)
+    stream = fetch_url(f"{server_url}/lessons/trumpet-1/stream").json()
+    assert (result.exit_code, fetch_url(server_url + stream["url"]).content) == (0, video_content)
 
 
 def test_duration_comes_from_the_video(run_publish, server_url, media_directory):
@@ -81,14 +86,14 @@ def test_supplied_thumbnail_is_served(run_publish, server_url, media_directory):
 
     run_publish([create_lesson(thumbPath="cover.png")])
 
-    response = httpx.get(server_url + fetch_lessons(server_url)[0]["thumbPath"])
+    response = fetch_url(server_url + fetch_lessons(server_url)[0]["thumbPath"])
     assert response.content == create_image("PNG")
 
 
 def test_missing_thumbnail_is_made_from_the_video(run_publish, server_url):
     result = run_publish([create_lesson(thumbPath="cover.jpg")])
 
-    response = httpx.get(server_url + fetch_lessons(server_url)[0]["thumbPath"])
+    response = fetch_url(server_url + fetch_lessons(server_url)[0]["thumbPath"])
     assert Image.open(BytesIO(response.content)).size == (64, 36)
     assert "cover.jpg does not exist; using a frame of the video" in result.output
 
@@ -154,6 +159,19 @@ def test_all_problems_are_listed_and_nothing_is_published(run_publish, server_ur
         ["lesson trumpet-5", "level"],
     ]
     assert (result.exit_code, fetch_lessons(server_url)) == (1, [])
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_fields"),
+    [
+        ({"level": "easy", "videoPath": "missing.mp4"}, ["level", "videoPath"]),
+        ({"videoPath": None, "thumbPath": "../cover.jpg"}, ["videoPath", "thumbPath"]),
+    ],
+)
+def test_files_of_an_invalid_lesson_are_checked(run_command, overrides, expected_fields):
+    result = run_command([create_lesson(**overrides)], "--dry-run")
+
+    assert [line.split(": ")[2] for line in result.stderr.splitlines()[:-1]] == expected_fields
 
 
 def test_problem_found_by_the_server_has_its_manifest_position(run_publish):

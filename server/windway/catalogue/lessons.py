@@ -52,6 +52,18 @@ class ManifestLesson(AuthoredLesson):
         )
 
 
+class PartialLesson(ApiModel):
+    """The checkable fields of an invalid ManifestLesson. A missing or invalid one is None."""
+
+    id: str | None = None
+    instrument: Instrument | None = None
+    level: Level | None = None
+    order: int | None = None
+    video_path: str | None = None
+    thumb_path: str | None = None
+    exercise: ExercisePreset | None = None
+
+
 class PublishedLesson(AuthoredLesson):
     video_key: VideoKey
     thumbnail_key: ThumbnailKey

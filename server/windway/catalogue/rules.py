@@ -5,7 +5,7 @@ from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from typing import TypeVar, get_args
 
-from windway.catalogue.lessons import AuthoredLesson
+from windway.catalogue.lessons import AuthoredLesson, PartialLesson
 from windway.music.instruments import InstrumentTable
 from windway.music.ranges import validate_preset_range
 from windway.music.types import Instrument, Level
@@ -28,26 +28,29 @@ class Violation:
 
 
 def find_violations(
-    lessons: Sequence[AuthoredLesson], instruments: InstrumentTable
+    lessons: Sequence[AuthoredLesson | PartialLesson], instruments: InstrumentTable
 ) -> Iterator[Violation]:
-    """Yield each duplicate id, duplicate order and exercise out of range."""
-    indexes_by_id: dict[str, int] = {}
-    indexes_by_position: dict[tuple[Instrument, Level, int], int] = {}
+    """Yield each duplicate id, duplicate order and exercise out of range.
+
+    A rule is skipped for a lesson that lacks one of the fields it reads.
+    """
+    indexes_by_id: dict[str | None, int] = {}
+    indexes_by_position: dict[tuple[Instrument | None, Level | None, int | None], int] = {}
     for index, lesson in enumerate(lessons):
         first_index = indexes_by_id.setdefault(lesson.id, index)
-        if first_index != index:
+        if first_index != index and lesson.id is not None:
             yield Violation(index, "id", f"duplicate id {lesson.id}", first_index)
 
         position = (lesson.instrument, lesson.level, lesson.order)
         first_index = indexes_by_position.setdefault(position, index)
-        if first_index != index:
+        if first_index != index and None not in position:
             message = (
                 f"duplicate order {lesson.order} in {lesson.level} {lesson.instrument}, "
-                f"also used by {lessons[first_index].id}"
+                f"also used by {lessons[first_index].id or 'another lesson'}"
             )
             yield Violation(index, "order", message, first_index)
 
-        if lesson.exercise is not None:
+        if lesson.exercise is not None and lesson.instrument is not None:
             transposition = instruments.get_default_transposition(lesson.instrument)
             try:
                 validate_preset_range(lesson.exercise, transposition)

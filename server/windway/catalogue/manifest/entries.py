@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from pydantic_core import ErrorDetails
 from yaml import MappingNode, Node, ScalarNode, SequenceNode
 
-from windway.catalogue.lessons import MAX_LESSON_COUNT, ManifestLesson
+from windway.catalogue.lessons import MAX_LESSON_COUNT, ManifestLesson, PartialLesson
 from windway.catalogue.manifest.document import ManifestDocument, get_line
 from windway.catalogue.manifest.normalization import (
     EXERCISE_NORMALIZERS,
@@ -28,10 +28,9 @@ _PATTERN_MESSAGES = {
 
 
 @dataclass(frozen=True)
-class ManifestEntry:
-    """A lesson, and where it and its fields are in the manifest."""
+class EntryPosition:
+    """The location of a lesson and of its fields in the manifest."""
 
-    lesson: ManifestLesson
     location: Location
     field_lines: dict[str, int]
 
@@ -39,8 +38,21 @@ class ManifestEntry:
         return self.location.with_field(name, self.field_lines.get(name))
 
 
+@dataclass(frozen=True)
+class ValidEntry(EntryPosition):
+    lesson: ManifestLesson
+
+
+@dataclass(frozen=True)
+class InvalidEntry(EntryPosition):
+    lesson: PartialLesson
+
+
+ManifestEntry = ValidEntry | InvalidEntry
+
+
 def read_entries(path: Path) -> tuple[list[ManifestEntry], list[Problem]]:
-    """Return the lessons in `path` whose own fields are valid, and the problems of the rest."""
+    """Return the lessons in `path`, and the problems of their own fields."""
     try:
         document = ManifestDocument(path)
     except ManifestError as error:
@@ -94,7 +106,7 @@ def _read_entry(document: ManifestDocument, node: Node, location: Location) -> M
         )
 
     try:
-        return ManifestEntry(ManifestLesson.model_validate(fields), location, field_lines)
+        return ValidEntry(location, field_lines, ManifestLesson.model_validate(fields))
     except ValidationError as error:
         reported_fields = {p.location.field for p in document.problems[first_problem_index:]}
         for details in error.errors():
@@ -103,7 +115,9 @@ def _read_entry(document: ManifestDocument, node: Node, location: Location) -> M
                 line = field_lines.get(field) or field_lines.get(str(details["loc"][0]))
                 message = _describe_error(field, details)
                 document.add_problem(location.with_field(field, line), message)
-        return None
+        invalid_names = {details["loc"][0] for details in error.errors()}
+        valid_fields = {name: value for name, value in fields.items() if name not in invalid_names}
+        return InvalidEntry(location, field_lines, PartialLesson.model_validate(valid_fields))
 
 
 def _read_scalars(

@@ -4,7 +4,8 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
 
-from windway.catalogue.manifest.entries import ManifestEntry, read_entries
+from windway.catalogue.lessons import ManifestLesson
+from windway.catalogue.manifest.entries import ManifestEntry, ValidEntry, read_entries
 from windway.catalogue.manifest.problems import Location, Problem
 from windway.catalogue.rules import find_violations
 from windway.music.instruments import InstrumentTable
@@ -16,6 +17,9 @@ MANIFEST_SUFFIXES = (".yaml", ".yml")
 class Manifests:
     entries: list[ManifestEntry]
     problems: list[Problem]
+
+    def list_valid_lessons(self) -> list[ManifestLesson]:
+        return [entry.lesson for entry in self.entries if isinstance(entry, ValidEntry)]
 
 
 def load_manifests(paths: Iterable[Path], instruments: InstrumentTable) -> Manifests:

@@ -8,7 +8,7 @@ from pathlib import Path
 from tempfile import mkdtemp
 
 from windway.catalogue.lessons import PublishedLesson
-from windway.catalogue.manifest.entries import ManifestEntry
+from windway.catalogue.manifest.entries import ManifestEntry, ValidEntry
 from windway.catalogue.manifest.loader import Manifests
 from windway.catalogue.manifest.problems import ManifestError, Problem
 from windway.catalogue.media.probe import (
@@ -35,7 +35,7 @@ class LocalFile:
 
 @dataclass(frozen=True)
 class PreparedLesson:
-    entry: ManifestEntry
+    entry: ValidEntry
     video: LocalFile
     thumbnail: LocalFile
     is_thumbnail_generated: bool
@@ -61,15 +61,14 @@ def prepare_lessons(
         is_thumbnail_generated = False
         video_path, thumb_path = entry.lesson.video_path, entry.lesson.thumb_path
         with _collect_problem(problems, entry, "videoPath", video_path):
-            path = media_directory.resolve_file(video_path)
-            video = LocalFile(path, probe_video(path))
+            video = _find_video(media_directory, video_path)
         with _collect_problem(problems, entry, "thumbPath", thumb_path or video_path):
             thumbnail = _find_thumbnail(media_directory, thumb_path)
             if video and not thumbnail:
                 thumbnail = _generate_thumbnail(video.path, thumbnail_directory)
                 is_thumbnail_generated = True
         on_lesson_checked()
-        if not video or not thumbnail:
+        if not isinstance(entry, ValidEntry) or not video or not thumbnail:
             return None
         return PreparedLesson(entry, video, thumbnail, is_thumbnail_generated)
 
@@ -82,7 +81,7 @@ def prepare_lessons(
 
 @contextmanager
 def _collect_problem(
-    problems: list[Problem], entry: ManifestEntry, field: str, media_path: str
+    problems: list[Problem], entry: ManifestEntry, field: str, media_path: str | None
 ) -> Iterator[None]:
     location = entry.locate_field(field)
     try:
@@ -91,6 +90,13 @@ def _collect_problem(
         problems.append(Problem(location, f"{media_path} {error}"))
     except OSError as error:
         problems.append(Problem(location, f"{media_path} cannot be read: {error.strerror}"))
+
+
+def _find_video(media_directory: MediaDirectory, video_path: str | None) -> LocalFile | None:
+    if video_path is None:
+        return None
+    path = media_directory.resolve_file(video_path)
+    return LocalFile(path, probe_video(path))
 
 
 def _find_thumbnail(media_directory: MediaDirectory, thumb_path: str | None) -> LocalFile | None:
