@@ -7,7 +7,7 @@ from typing import Any
 from arq import Worker, cron, func
 from redis import RedisError
 
-from windway.accounts.deletion import purge_expired_rows
+from windway.accounts.purge import purge_expired_rows
 from windway.context import Context, create_async_redis
 from windway.email_sign_in.delivery import MAX_DELIVERY_TRIES, send_code
 from windway.oauth.revocations import revoke_pending_grants

@@ -1,8 +1,12 @@
-from datetime import timedelta
+from concurrent.futures import ThreadPoolExecutor
+
+from sqlalchemy import event
 
 from dev.sample_records import build_profile, build_session
-from tests.support import count_rows, get_error
-from windway.accounts.deletion import purge_expired_rows
+from tests.support import count_rows, get_error, wait_until
+from windway.accounts.deletion import delete_account
+from windway.accounts.service import lock_account
+from windway.email_sign_in.models import EmailCode
 from windway.entitlements.service import grant_entitlement
 
 CHANGES = {"profile": build_profile(), "sessions": [build_session()]}
@@ -42,45 +46,16 @@ def test_guest_can_delete_its_account(client, context, premium_guest):
     assert count_rows(context) == {"deleted_account": 1}
 
 
-def test_purge_removes_only_expired_codes(client, context, clock):
-    client.post("/auth/email/start", json={"email": "early@example.com"})
-    clock.advance(minutes=10)
-    client.post("/auth/email/start", json={"email": "late@example.com"})
+def test_deletion_does_not_deadlock_with_a_sign_in(client, context, player):
+    client.post("/auth/email/start", json={"email": "player@example.com"})
+    statements = []
+    event.listen(context.engine, "before_cursor_execute", lambda *args: statements.append(args[2]))
 
-    purge_expired_rows(context)
+    with ThreadPoolExecutor(1) as executor, context.database.begin() as sign_in_session:
+        sign_in_session.get(EmailCode, "player@example.com", with_for_update=True)
+        deletion = executor.submit(delete_account, context, player.account_id)
+        wait_until(lambda: any("DELETE FROM email_code" in text for text in statements))
+        lock_account(sign_in_session, player.account_id)
+    deletion.result()
 
-    assert count_rows(context) == {"email_code": 1}
-
-
-def test_purge_removes_an_idle_guest_whose_entitlement_ended(client, context, clock, guest):
-    grant_entitlement(context, guest.account_id, "premium_monthly", clock.now() + timedelta(30))
-    clock.advance(days=90)
-
-    purge_expired_rows(context)
-
-    assert count_rows(context) == {}
-    assert get_error(client.get("/entitlement", headers=guest.headers)) == (401, "invalid_token")
-
-
-def test_purge_keeps_a_recent_guest(client, context, clock, guest):
-    clock.advance(days=89)
-
-    purge_expired_rows(context)
-
-    assert client.get("/entitlement", headers=guest.headers).status_code == 200
-
-
-def test_purge_keeps_an_idle_entitled_guest(client, context, clock, premium_guest):
-    clock.advance(days=1000)
-
-    purge_expired_rows(context)
-
-    assert client.get("/entitlement", headers=premium_guest.headers).json()["active"] is True
-
-
-def test_purge_keeps_an_idle_account_and_removes_its_sessions(context, clock, player):
-    clock.advance(days=1000)
-
-    purge_expired_rows(context)
-
-    assert count_rows(context) == {"account": 1}
+    assert count_rows(context) == {"deleted_account": 1}

@@ -1,50 +1,22 @@
-"""Deletion of an account by its owner, and the periodic purge of abandoned rows."""
+"""Deletion of an account by its owner."""
 
-from sqlmodel import col, delete, or_, select
+from sqlmodel import col, delete, select
 
-from windway.accounts.models import Account, DeletedAccount, DeviceSession
+from windway.accounts.models import Account, DeletedAccount
 from windway.accounts.service import lock_account
 from windway.context import Context
 from windway.email_sign_in.models import EmailCode
-from windway.entitlements.models import Entitlement
 from windway.live.events import publish_event
 from windway.oauth.revocations import schedule_revocations
-
-PURGE_BATCH_SIZE = 1000
 
 
 def delete_account(context: Context, account_id: str) -> None:
     with context.database.begin() as session:
+        # A sign-in locks the code and then the account, so the opposite order could deadlock.
+        email = session.exec(select(Account.email).where(Account.id == account_id)).first()
+        session.exec(delete(EmailCode).where(col(EmailCode.email) == email))
         account = lock_account(session, account_id)
         schedule_revocations(session, account_id)
-        session.exec(delete(EmailCode).where(col(EmailCode.email) == account.email))
         session.delete(account)
         session.add(DeletedAccount(id=account_id))
     publish_event(context, account_id, "session")
-
-
-def purge_expired_rows(context: Context) -> None:
-    """Delete expired codes and sessions, and idle guests that have no active entitlement."""
-    now = context.services.clock.now()
-    is_active = or_(col(Entitlement.expires_at).is_(None), col(Entitlement.expires_at) > now)
-    has_entitlement = select(1).where(Entitlement.account_id == Account.id, is_active).exists()
-    has_session = (
-        select(1)
-        .where(DeviceSession.account_id == Account.id, DeviceSession.expires_at > now)
-        .exists()
-    )
-    # An entitled guest's session is valid past its expiry, and goes only with the account.
-    is_linked = (
-        select(1).where(Account.id == DeviceSession.account_id, ~col(Account.is_guest)).exists()
-    )
-    statements = (
-        delete(EmailCode).where(col(EmailCode.expires_at) <= now),
-        delete(DeviceSession).where(col(DeviceSession.expires_at) <= now, is_linked),
-        delete(Account).where(col(Account.is_guest), ~has_session, ~has_entitlement),
-    )
-    for statement in statements:
-        batch = statement.with_dialect_options(mysql_limit=PURGE_BATCH_SIZE)
-        row_count = PURGE_BATCH_SIZE
-        while row_count == PURGE_BATCH_SIZE:
-            with context.database.begin() as session:
-                row_count = session.exec(batch).rowcount

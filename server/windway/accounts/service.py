@@ -18,8 +18,14 @@ def create_guest(context: Context) -> SignInResult:
         return start_device_session(context, session, account)
 
 
+def count_sign_in_attempt(context: Context, client_address: str) -> None:
+    """Codes and ID tokens share SIGN_IN_RATE_PER_CLIENT. Raise RateLimitedError past it."""
+    rate = context.settings.sign_in_rate_per_client
+    context.rate_limiter.count_request(rate, "sign-in", client_address)
+
+
 def lock_account(session: Session, account_id: str) -> Account:
-    """Serialize the writers of one account. Call it first in a transaction, to avoid deadlocks."""
+    """Serialize the writers of one account. Call it before writing rows that reference it."""
     account = session.exec(LOCK_ACCOUNT, params={"id": account_id}).first()
     if account is None:
         raise create_refusal(session, account_id)

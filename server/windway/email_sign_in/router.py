@@ -5,6 +5,7 @@ from fastapi import APIRouter
 
 from windway.accounts.dependencies import LinkingGuestId
 from windway.accounts.schemas import SignInResult
+from windway.accounts.service import count_sign_in_attempt
 from windway.context import ContextDep
 from windway.email_sign_in import service
 from windway.email_sign_in.delivery import send_code
@@ -39,6 +40,5 @@ def verify_email_code(
     guest_id: LinkingGuestId,
 ) -> SignInResult:
     """Sign in, creating the account if needed. A guest's bearer token links that guest."""
-    rate = context.settings.sign_in_rate_per_client
-    context.rate_limiter.count_request(rate, "sign-in", client_address)
+    count_sign_in_attempt(context, client_address)
     return service.sign_in_with_code(context, body.email, body.code, guest_id)

@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from windway.accounts.dependencies import LinkingGuestId
 from windway.accounts.schemas import SignInResult
+from windway.accounts.service import count_sign_in_attempt
 from windway.context import ContextDep
 from windway.oauth import service
 from windway.oauth.schemas import OAuthRequest, ProviderList
@@ -23,6 +24,5 @@ def sign_in_with_provider(
     guest_id: LinkingGuestId,
 ) -> SignInResult:
     """Sign in, creating the account if needed. A guest's bearer token links that guest."""
-    rate = context.settings.sign_in_rate_per_client
-    context.rate_limiter.count_request(rate, "sign-in", client_address)
+    count_sign_in_attempt(context, client_address)
     return service.sign_in_with_provider(context, body, guest_id)
