@@ -22,24 +22,26 @@ from dev.seeding import seed_catalogue
 from dev.settings import DEFAULT_DATABASE_URL, DEFAULT_SMTP_PORT, SMTP_HOST, create_dev_settings
 from dev.storage import prepare_database, prepare_redis
 from windway.catalogue.manifest.problems import ManifestError
-from windway.command_support import exit_with_error
+from windway.command_support import describe_invalid_settings, exit_with_error
 from windway.logs import LOG_CONFIG
-from windway.settings import Settings
+from windway.settings import MAX_PORT, Settings
 from windway.worker import run_worker
 
 SHUTDOWN_TIMEOUT_SEC = 2
 
 
 def run_dev_server(
-    port: int = 8000,
-    smtp_port: int = DEFAULT_SMTP_PORT,
+    port: Annotated[int, typer.Option(envvar="API_PORT", min=1, max=MAX_PORT)] = 8000,
+    smtp_port: Annotated[
+        int, typer.Option(envvar="SMTP_PORT", min=1, max=MAX_PORT)
+    ] = DEFAULT_SMTP_PORT,
     host: str = "0.0.0.0",
     reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
 ) -> None:
     """Run the development server on the database of DATABASE_URL."""
     settings = load_dev_settings(smtp_port)
-    api_socket = open_listener(host, port, "--port")
-    smtp_socket = open_listener(SMTP_HOST, smtp_port, "--smtp-port")
+    api_socket = open_listener(host, port, "API_PORT")
+    smtp_socket = open_listener(SMTP_HOST, smtp_port, "SMTP_PORT")
     prepare_storage(settings, should_reset=reset)
 
     logging.config.dictConfig(LOG_CONFIG)
@@ -73,18 +75,17 @@ def load_dev_settings(smtp_port: int) -> Settings:
     try:
         return create_dev_settings(database_url, smtp_port=smtp_port)
     except ValidationError as error:
-        first_error = error.errors()[0]
-        exit_with_error(f"{str(first_error['loc'][0]).upper()}: {first_error['msg']}")
+        exit_with_error(describe_invalid_settings(error))
     except (ArgumentError, ValueError):
         exit_with_error(f"DATABASE_URL is not a URL such as {DEFAULT_DATABASE_URL}.")
 
 
-def open_listener(host: str, port: int, option_name: str) -> socket.socket:
+def open_listener(host: str, port: int, setting_name: str) -> socket.socket:
     try:
         listener = socket.create_server((host, port))
     except OSError as error:
         reason = os.strerror(error.errno) if error.errno else error
-        exit_with_error(f"Cannot listen on {host}:{port} ({reason}); change {option_name}.")
+        exit_with_error(f"Cannot listen on {host}:{port} ({reason}); change {setting_name}.")
     # Accepted connections inherit this; without it each response waits for a delayed ACK.
     listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     return listener

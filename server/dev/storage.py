@@ -2,10 +2,9 @@
 
 from contextlib import closing
 
-from redis import Redis
 from sqlalchemy import make_url
 
-from windway.context import REDIS_TIMEOUT_SEC
+from windway.context import create_redis
 from windway.database import create_database_engine
 from windway.migrations import upgrade_database
 from windway.settings import Settings
@@ -30,12 +29,7 @@ def create_database(database_url: str, *, should_reset: bool) -> None:
 
 def prepare_redis(settings: Settings, *, should_reset: bool) -> None:
     """Check the connection and, if `should_reset`, delete the keys under REDIS_PREFIX."""
-    client = Redis.from_url(
-        settings.redis_url,
-        socket_connect_timeout=REDIS_TIMEOUT_SEC,
-        socket_timeout=REDIS_TIMEOUT_SEC,
-    )
-    with closing(client):
+    with closing(create_redis(settings)) as client:
         client.ping()
         if should_reset:
             for key in client.scan_iter(f"{settings.redis_prefix}:*", count=1000):

@@ -23,12 +23,14 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        exit_with_error(
-            "\n".join(
-                f"{str(item['loc'][0]).upper() if item['loc'] else 'Settings'}: {item['msg']}"
-                for item in error.errors()
-            )
-        )
+        exit_with_error(describe_invalid_settings(error))
+
+
+def describe_invalid_settings(error: ValidationError) -> str:
+    return "\n".join(
+        f"{str(item['loc'][0]).upper() if item['loc'] else 'Settings'}: {item['msg']}"
+        for item in error.errors()
+    )
 
 
 @contextmanager

@@ -17,6 +17,7 @@ from windway.services import Services
 from windway.settings import Settings
 
 REDIS_TIMEOUT_SEC = 2
+REDIS_OPTIONS = {"socket_connect_timeout": REDIS_TIMEOUT_SEC, "socket_timeout": REDIS_TIMEOUT_SEC}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -38,11 +39,7 @@ class Context:
 def create_context(settings: Settings, services: Services) -> Context:
     """Connections open on first use, so a process can start while MySQL or Redis is down."""
     engine = create_database_engine(settings.database_url, settings.database_pool_size)
-    redis = Redis.from_url(
-        settings.redis_url,
-        socket_connect_timeout=REDIS_TIMEOUT_SEC,
-        socket_timeout=REDIS_TIMEOUT_SEC,
-    )
+    redis = create_redis(settings)
     database = create_session_factory(engine)
     return Context(
         settings=settings,
@@ -56,12 +53,12 @@ def create_context(settings: Settings, services: Services) -> Context:
     )
 
 
+def create_redis(settings: Settings) -> Redis:
+    return Redis.from_url(settings.redis_url, **REDIS_OPTIONS)
+
+
 def create_async_redis(settings: Settings) -> ArqRedis:
-    pool = ConnectionPool.from_url(
-        settings.redis_url,
-        socket_connect_timeout=REDIS_TIMEOUT_SEC,
-        socket_timeout=REDIS_TIMEOUT_SEC,
-    )
+    pool = ConnectionPool.from_url(settings.redis_url, **REDIS_OPTIONS)
     return ArqRedis(pool, default_queue_name=f"{settings.redis_prefix}:jobs")
 
 

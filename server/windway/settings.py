@@ -9,6 +9,7 @@ from joserfc.errors import JoseError
 from joserfc.jwk import ECKey
 from pydantic import AfterValidator, Field, HttpUrl, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from redis import ConnectionPool
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -21,6 +22,7 @@ DEFAULT_CONTENT_DIRECTORY = (
 )
 MIN_SECRET_KEY_LENGTH = 32
 MIN_EDITOR_KEY_LENGTH = 24
+MAX_PORT = 65_535
 
 
 def validate_rate(rate: str) -> str:
@@ -33,6 +35,14 @@ def validate_database_url(url: str) -> str:
         if make_url(url).database:
             return url
     raise ValueError("must have the form mysql://user:password@host:port/database")
+
+
+def validate_redis_url(url: str) -> str:
+    try:
+        ConnectionPool.from_url(url)
+    except ValueError:
+        raise ValueError("must have the form redis://host:port/database") from None
+    return url
 
 
 def validate_private_key(pem: SecretStr) -> SecretStr:
@@ -65,11 +75,13 @@ class Settings(BaseSettings):
     ]
     database_pool_size: int = Field(default=10, ge=1)
 
-    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    redis_url: Annotated[
+        str, Field(pattern=r"^rediss?://", repr=False), AfterValidator(validate_redis_url)
+    ]
     redis_prefix: str = "windway"
 
     smtp_host: str
-    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_port: int = Field(default=587, ge=1, le=MAX_PORT)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")

@@ -49,6 +49,7 @@ def test_grant_to_an_unknown_address_fails(run_command):
         ("SMTP_HOST", ""),
         ("DATABASE_URL", "postgresql://localhost/windway"),
         ("DATABASE_URL", "mysql://localhost:port/windway"),
+        ("REDIS_URL", "redis://localhost:port/0"),
         ("APPLE_CLIENT_ID", "without.its.key"),
         ("APPLE_PRIVATE_KEY", "not-a-pem-key"),
         ("GUEST_RATE_PER_CLIENT", "often"),

@@ -9,10 +9,16 @@ import httpx
 import pytest
 from websockets.sync.client import connect
 
-from dev.processes import WINDWAY_COMMAND, find_free_port, format_environment, run_server
+from dev.processes import (
+    START_TIMEOUT_SEC,
+    WINDWAY_COMMAND,
+    find_free_port,
+    format_environment,
+    run_server,
+)
 from dev.sample_records import build_session
 from dev.settings import SERVER_DIRECTORY
-from tests.support import Player, wait_until
+from tests.support import WAIT_TIMEOUT_SEC, Player, wait_until
 from windway.clock import SystemClock
 
 DEV_COMMAND = [sys.executable, "-m", "dev", "--host", "127.0.0.1"]
@@ -28,7 +34,7 @@ def test_production_log_holds_no_token_code_signature_or_text(settings, player, 
     log_path = tmp_path / "server.log"
     with (
         run_server([WINDWAY_COMMAND, "serve"], format_environment(settings), log_path) as url,
-        httpx.Client(base_url=url, headers=player.headers) as client,
+        httpx.Client(base_url=url, headers=player.headers, timeout=WAIT_TIMEOUT_SEC) as client,
     ):
         client.post("/auth/email/verify", json={"email": EMAIL, "code": "secret-code"})
         client.post("/sync", json={"sessions": [build_session(note="secret-note")]})
@@ -48,7 +54,7 @@ def test_dev_entry_signs_in_with_a_printed_code_and_sells_premium(database_url, 
     command = [*DEV_COMMAND, "--smtp-port", str(find_free_port())]
     with (
         run_server(command, {"DATABASE_URL": database_url}, log_path) as url,
-        httpx.Client(base_url=url) as client,
+        httpx.Client(base_url=url, timeout=WAIT_TIMEOUT_SEC) as client,
     ):
         client.post("/auth/email/start", json={"email": EMAIL})
         wait_until(lambda: client.get("/dev/inbox", params={"email": EMAIL}).is_success)
@@ -61,14 +67,15 @@ def test_dev_entry_signs_in_with_a_printed_code_and_sells_premium(database_url, 
     assert entitlement["active"] is True
 
 
-def run_failing_dev_entry(port, **variables):
+def run_failing_dev_entry(**variables):
+    ports = {"API_PORT": str(find_free_port()), "SMTP_PORT": str(find_free_port())}
     result = subprocess.run(
-        [*DEV_COMMAND, "--port", str(port), "--smtp-port", str(find_free_port())],
+        DEV_COMMAND,
         cwd=SERVER_DIRECTORY,
-        env=os.environ | variables,
+        env=os.environ | ports | variables,
         capture_output=True,
         text=True,
-        timeout=60,
+        timeout=START_TIMEOUT_SEC,
     )
     assert result.returncode == 1
     (line,) = result.stderr.splitlines()
@@ -79,9 +86,10 @@ def run_failing_dev_entry(port, **variables):
 def test_dev_entry_names_the_setting_of_an_unreachable_service(name, scheme):
     url = f"{scheme}://127.0.0.1:{find_free_port()}/0"
 
-    assert name in run_failing_dev_entry(find_free_port(), **{name: url})
+    assert name in run_failing_dev_entry(**{name: url})
 
 
-def test_dev_entry_names_a_busy_port():
+@pytest.mark.parametrize("name", ["API_PORT", "SMTP_PORT"])
+def test_dev_entry_names_the_setting_of_a_busy_port(name):
     with socket.create_server(("127.0.0.1", 0)) as listener:
-        assert "--port" in run_failing_dev_entry(listener.getsockname()[1])
+        assert name in run_failing_dev_entry(**{name: str(listener.getsockname()[1])})
