@@ -1,4 +1,4 @@
-"""Helpers that tests import. Fixtures are in conftest.py."""
+"""Functions and classes that tests import. Fixtures are in conftest.py."""
 
 import time
 from dataclasses import dataclass

@@ -5,6 +5,7 @@ from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 
 from dev.sample_records import build_session
+from tests.support import wait_until
 from windway.app import create_app
 from windway.entitlements.service import revoke_entitlement
 from windway.live.events import get_event_channel
@@ -12,6 +13,7 @@ from windway.live.events import get_event_channel
 
 @contextmanager
 def connect_device(client, player):
+    wait_until(client.app.state.event_hub.is_listening.is_set)
     with client.websocket_connect("/live") as socket:
         socket.send_json({"token": player.token})
         assert socket.receive_json() == {"type": "ready"}

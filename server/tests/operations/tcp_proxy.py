@@ -11,13 +11,16 @@ class TcpProxy:
         self._listener = socket.create_server(("127.0.0.1", 0))
         self._connections = []
         self._is_stopped = False
+        # Without it, a connection accepted during `stop` would stay open.
+        self._lock = threading.Lock()
         self.port = self._listener.getsockname()[1]
         threading.Thread(target=self._accept_connections, daemon=True).start()
 
     def stop(self):
-        self._is_stopped = True
-        while self._connections:
-            close_connection(self._connections.pop())
+        with self._lock:
+            self._is_stopped = True
+            while self._connections:
+                close_connection(self._connections.pop())
 
     def resume(self):
         self._is_stopped = False
@@ -30,13 +33,17 @@ class TcpProxy:
         with suppress(OSError):
             while True:
                 client, _ = self._listener.accept()
-                if self._is_stopped:
-                    client.close()
-                    continue
-                server = socket.create_connection(self._target)
-                self._connections += [client, server]
-                for pair in ((client, server), (server, client)):
-                    threading.Thread(target=forward_bytes, args=pair, daemon=True).start()
+                with self._lock:
+                    self._forward_connection(client)
+
+    def _forward_connection(self, client):
+        if self._is_stopped:
+            client.close()
+            return
+        server = socket.create_connection(self._target)
+        self._connections += [client, server]
+        for pair in ((client, server), (server, client)):
+            threading.Thread(target=forward_bytes, args=pair, daemon=True).start()
 
 
 def forward_bytes(source, destination):
