@@ -26,6 +26,10 @@ def test_free_lesson_plays_without_a_token(client, stream, video_content):
     assert (response.content, response.headers["Content-Type"]) == (video_content, "video/mp4")
 
 
+def test_stream_response_is_not_cacheable(client):
+    assert client.get(FREE_URL).headers["Cache-Control"] == "no-store"
+
+
 def test_free_lesson_ignores_an_invalid_token(client):
     assert client.get(FREE_URL, headers={"Authorization": "Bearer expired"}).status_code == 200
 

@@ -29,7 +29,7 @@ async def get_catalogue(request: Request, instrument: Instrument | None = None) 
 
 @router.get("/lessons/{lesson_id}/stream")
 async def get_lesson_stream(
-    lesson_id: str, context: ContextDep, credentials: BearerCredentials, response: Response
+    lesson_id: str, context: ContextDep, credentials: BearerCredentials
 ) -> LessonStream:
     """Sign a video URL. A free lesson needs no token; any other needs a premium account."""
     snapshot = await context.catalogue_cache.get_snapshot()
@@ -40,5 +40,4 @@ async def get_lesson_stream(
         caller = await find_caller(context, credentials)
         if caller is None or not caller.is_premium:
             raise PremiumRequiredError
-    response.headers["Cache-Control"] = "no-store"
     return create_stream(context, video)

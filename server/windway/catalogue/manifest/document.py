@@ -15,8 +15,9 @@ from yaml import MappingNode, Node, ScalarNode
 
 from windway.catalogue.manifest.normalization import fold_keyword
 from windway.catalogue.manifest.problems import Location, ManifestError, Problem
+from windway.catalogue.media.limits import MEBIBYTE
 
-MAX_MANIFEST_BYTES = 10 * 1024 * 1024
+MAX_MANIFEST_BYTES = 10 * MEBIBYTE
 MAX_MAPPING_KEY_COUNT = 32
 
 _NULL_TAG = "tag:yaml.org,2002:null"
@@ -125,7 +126,7 @@ class ManifestDocument:
 def _read_text(path: Path) -> str:
     try:
         if path.stat().st_size > MAX_MANIFEST_BYTES:
-            message = f"is larger than the limit of {MAX_MANIFEST_BYTES // 1024**2} MiB"
+            message = f"is larger than the limit of {MAX_MANIFEST_BYTES // MEBIBYTE} MiB"
             raise ManifestError([Problem(Location(path), message)])
         content = path.read_bytes()
         # YAML and JSON allow the same Unicode encodings and byte order marks.

@@ -13,7 +13,6 @@ VIDEO_EXTENSION = "mp4"
 
 VideoKey = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{64}\.mp4$")]
 ThumbnailKey = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{64}\.(jpg|png|webp)$")]
-MediaKey = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{64}\.(mp4|jpg|png|webp)$")]
 
 _MEDIA_TYPES = {"mp4": "video/mp4", "jpg": "image/jpeg", "png": "image/png", "webp": "image/webp"}
 
