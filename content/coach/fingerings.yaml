@@ -97,6 +97,7 @@ charts:
       Eb6: the octave key, and the D and E♭ palm keys
       E6: the octave key, the D and E♭ palm keys and the top right side key
       F6: the octave key, all three palm keys and the top right side key
+      F#6: the octave key, all three palm keys, the top right side key and the high F♯ key
     overblows:
       - { notes: [D5, C#6], semitones: 12, suffix: ", plus the octave key" }
   bassoon:
