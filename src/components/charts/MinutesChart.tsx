@@ -66,11 +66,7 @@ export function MinutesChart({ days, targetMin }: Props) {
         <Animated.View style={[styles.bars, growthStyle]}>
           <Svg width={width} height={PLOT.bottom}>
             {bars.map((bar, index) => (
-              <Rect
-                key={index}
-                {...bar}
-                fill={getBarColor(minutes[index])}
-              />
+              <Rect key={index} {...bar} fill={getBarColor(minutes[index])} />
             ))}
           </Svg>
         </Animated.View>
