@@ -1,5 +1,6 @@
 """Request rate limits, counted in Redis so that all workers share them."""
 
+import hashlib
 import math
 import time
 from typing import Annotated
@@ -22,9 +23,11 @@ class RateLimiter:
 
     def count_request(self, rate: str, *key_parts: str) -> None:
         """Raise RateLimitedError when the counter named by `key_parts` exceeds `rate`."""
+        # Hashed, so that Redis holds no email or IP address in plain text.
+        key = hashlib.sha256(repr(key_parts).encode()).hexdigest()
         for limit in limits.parse_many(rate):
-            if not self._strategy.hit(limit, *key_parts):
-                reset_time = self._strategy.get_window_stats(limit, *key_parts).reset_time
+            if not self._strategy.hit(limit, key):
+                reset_time = self._strategy.get_window_stats(limit, key).reset_time
                 raise RateLimitedError(retry_after_sec=max(1, math.ceil(reset_time - time.time())))
 
 

@@ -170,3 +170,12 @@ def test_guesses_are_limited_per_client(client):
     verify_code(client, "123456")
 
     assert get_error(verify_code(client, "123456", "other@example.com")) == (429, "rate_limited")
+
+
+def test_redis_keys_hold_no_email_address(client, context, settings):
+    start_sign_in(client)
+
+    keys = context.redis.keys(f"{settings.redis_prefix}:limits*")
+
+    assert keys
+    assert not [key for key in keys if EMAIL.encode() in key]

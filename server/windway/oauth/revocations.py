@@ -3,7 +3,7 @@
 import logging
 from contextlib import suppress
 
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, delete, func, select
 
 from windway.context import Context
 from windway.errors import ServiceUnavailableError
@@ -27,8 +27,10 @@ def revoke_pending_grants(context: Context) -> None:
     apple = context.services.identity_providers.apple
     if apple is None:
         return
+    # In random order, so that a grant that always fails cannot block the others.
+    query = select(AppleRevocation).order_by(func.rand()).limit(REVOCATION_BATCH_SIZE)
     with context.database() as session:
-        revocations = session.exec(select(AppleRevocation).limit(REVOCATION_BATCH_SIZE)).all()
+        revocations = session.exec(query).all()
     for revocation in revocations:
         try:
             # A grant that Apple no longer knows needs no revocation.
