@@ -28,5 +28,6 @@ LOG_CONFIG: dict[str, Any] = {
         # uvicorn logs WebSocket handshakes here.
         "uvicorn.error": {"filters": ["query_string"]},
         "httpx": {"level": "WARNING"},
+        "bm25s": {"level": "WARNING"},
     },
 }

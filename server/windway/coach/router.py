@@ -1,6 +1,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+from anyio import to_thread
 from fastapi import APIRouter, FastAPI
 
 from windway.accounts.dependencies import PremiumCaller
@@ -17,7 +18,7 @@ MAX_BODY_BYTES = 512 * 1024
 async def preload_knowledge(app: FastAPI) -> AsyncIterator[None]:
     """Index the guide before the server accepts requests, so that no message waits for it."""
     context: Context = app.state.context
-    load_knowledge(context.settings.content_directory)
+    await to_thread.run_sync(load_knowledge, context.settings.content_directory)
     yield
 
 
