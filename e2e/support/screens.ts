@@ -69,15 +69,14 @@ function listSmallTargets(page: Page): Promise<string[]> {
   const controls = page.locator(
     '[role="button"], [role="radio"], [role="tab"], [role="link"], input, textarea',
   );
-  return controls
-    .filter({ visible: true })
-    .evaluateAll(
-      (elements: HTMLElement[], minimumSize) =>
-        elements
-          .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minimumSize)
-          .map((element) => element.ariaLabel ?? element.innerText),
-      MINIMUM_TARGET_SIZE,
-    );
+  return controls.filter({ visible: true }).evaluateAll(
+    (elements: HTMLElement[], minimumSize) =>
+      elements
+        .filter((element) => element.isConnected)
+        .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minimumSize)
+        .map((element) => element.ariaLabel ?? element.innerText),
+    MINIMUM_TARGET_SIZE,
+  );
 }
 
 /** Saves the current state in each variant, and checks it with axe and for small touch targets. */
