@@ -12,6 +12,10 @@ export function useIsNarrow(): boolean {
   return useWindowDimensions().width < sizes.narrowBreakpoint;
 }
 
+export function useIsShort(): boolean {
+  return useWindowDimensions().height < sizes.shortBreakpoint;
+}
+
 /** True when the system's text size calls for a row to become a column. */
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;

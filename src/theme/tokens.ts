@@ -51,4 +51,6 @@ export const sizes = {
   wideBreakpoint: 700,
   /** Below this window width, screens shrink or drop their decoration. */
   narrowBreakpoint: 380,
+  /** Below this window height, as in landscape, screens drop what would hide their main action. */
+  shortBreakpoint: 500,
 } as const;

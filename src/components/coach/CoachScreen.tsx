@@ -22,6 +22,7 @@ import {
 } from "@/src/hooks/useCoach";
 import { useIsOnline } from "@/src/hooks/useConnectivity";
 import { usePremium } from "@/src/hooks/useEntitlement";
+import { useIsShort } from "@/src/theme/breakpoints";
 
 import { CoachThread } from "./CoachThread";
 import { QuestionInput } from "./QuestionInput";
@@ -45,6 +46,8 @@ export function CoachScreen() {
   const quota = useCoachQuota(isPremium);
   const request = useAskCoach();
   const isQuotaUsed = quota?.remainingCount === 0;
+  const isShort = useIsShort();
+  const hasSuggestions = isOnline && !isQuotaUsed && !(isShort && messages.length > 0);
   const canSend = isPremium && isOnline && !isQuotaUsed && !request.isPending;
 
   function sendQuestion(text: string): void {
@@ -74,7 +77,7 @@ export function CoachScreen() {
           message={`That's all your questions for today. You can ask again from ${formatLocalTime(quota.resetsAt)}.`}
         />
       )}
-      {isOnline && !isQuotaUsed && (
+      {hasSuggestions && (
         <SuggestionChips
           key={messages.length}
           suggestions={suggestions}

@@ -8,6 +8,7 @@ import { TextInput } from "@/src/components/ui/TextInput";
 import { MAX_QUESTION_LENGTH } from "@/src/domain/coach/messages";
 import { formatCount, getTrimmedLength } from "@/src/domain/text";
 import { useProfile } from "@/src/hooks/useProfile";
+import { useHasLargeText } from "@/src/theme/breakpoints";
 import { sizes, spacing } from "@/src/theme/tokens";
 
 /** The count appears when this few characters are left. */
@@ -19,6 +20,7 @@ type Props = { canSend: boolean; onSend: (text: string) => void };
 /** Text past the limit is kept and flagged, so that a paste loses nothing. */
 export function QuestionInput({ canSend, onSend }: Props) {
   const { instrument } = useProfile();
+  const hasLargeText = useHasLargeText();
   const [text, setText] = useState("");
   const length = getTrimmedLength(text);
   const remainingCount = MAX_QUESTION_LENGTH - length;
@@ -44,12 +46,13 @@ export function QuestionInput({ canSend, onSend }: Props) {
       <View>
         <TextInput
           aria-label="Your question"
-          placeholder={`Ask about the ${instrument}`}
+          placeholder={hasLargeText ? "Ask" : `Ask about the ${instrument}`}
           multiline
           value={text}
           hasError={isTooLong}
           onChangeText={setText}
-          style={[styles.input, text === "" && styles.emptyInput]}
+          rows={text === "" ? 1 : undefined}
+          style={styles.input}
         />
         <View style={styles.button}>
           <IconButton
@@ -75,6 +78,5 @@ const styles = StyleSheet.create({
     paddingRight: sizes.button + spacing.xs,
     borderRadius: sizes.button / 2,
   },
-  emptyInput: { height: sizes.button },
   button: { position: "absolute", right: BUTTON_INSET, bottom: BUTTON_INSET },
 });

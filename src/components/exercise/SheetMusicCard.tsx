@@ -17,12 +17,14 @@ import { buildPerformancePlan } from "@/src/domain/music/performancePlan";
 import { useBestScore } from "@/src/hooks/useAttempts";
 import { useListen } from "@/src/hooks/useListen";
 import { useProfile } from "@/src/hooks/useProfile";
+import { useHasLargeText } from "@/src/theme/breakpoints";
 import { spacing } from "@/src/theme/tokens";
 
 type Props = { exercise: Exercise };
 
 export function SheetMusicCard({ exercise }: Props) {
   const { a4Hz, transposition } = useProfile();
+  const hasLargeText = useHasLargeText();
   const bestScore = useBestScore(exercise);
   const listen = useListen(useMemo(() => buildPerformancePlan(exercise, a4Hz), [exercise, a4Hz]));
   const details = [
@@ -33,7 +35,7 @@ export function SheetMusicCard({ exercise }: Props) {
   return (
     <Card testID="sheet-music" style={styles.card}>
       <Row isSpread style={styles.heading}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, hasLargeText && styles.fullWidthTitles]}>
           <Text role="heading" variant="subheadline">
             {exercise.kind === "scale" ? formatScaleName(exercise) : formatNoteName(exercise.note)}
           </Text>
@@ -59,4 +61,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   heading: { paddingHorizontal: spacing.xs },
   titles: { flexGrow: 1, flexBasis: 130 },
+  fullWidthTitles: { flexBasis: "100%" },
 });

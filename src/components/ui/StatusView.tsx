@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsShort } from "@/src/theme/breakpoints";
 import { spacing } from "@/src/theme/tokens";
 import { useTheme } from "@/src/theme/useTheme";
 
@@ -20,12 +21,15 @@ type Props = {
 /** An empty, locked, offline or failed state. */
 export function StatusView({ icon, title, message, children }: Props) {
   const { colors } = useTheme();
+  const isShort = useIsShort();
   return (
-    <View style={styles.status}>
-      <View style={styles.art}>
-        <StaffLines color={colors.accent} style={StyleSheet.absoluteFill} />
-        <IconBadge icon={icon} size={72} />
-      </View>
+    <View style={[styles.status, isShort && styles.shortStatus]}>
+      {!isShort && (
+        <View style={styles.art}>
+          <StaffLines color={colors.accent} style={StyleSheet.absoluteFill} />
+          <IconBadge icon={icon} size={72} />
+        </View>
+      )}
       <Text role="heading" variant="subheadline" align="center" style={styles.column}>
         {title}
       </Text>
@@ -41,6 +45,7 @@ export function StatusView({ icon, title, message, children }: Props) {
 
 const styles = StyleSheet.create({
   status: { flexGrow: 1, justifyContent: "center", gap: spacing.sm, paddingVertical: spacing.xl },
+  shortStatus: { paddingVertical: 0 },
   art: {
     height: 112,
     alignItems: "center",
