@@ -51,7 +51,7 @@ export function QuestionInput({ canSend, onSend }: Props) {
           value={text}
           hasError={isTooLong}
           onChangeText={setText}
-          rows={text === "" ? 1 : undefined}
+          numberOfLines={text === "" ? 1 : undefined}
           style={styles.input}
         />
         <View style={styles.button}>
